@@ -1,0 +1,29 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+
+function defineNodeProject(name) {
+  return {
+    displayName: name,
+    testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+    moduleNameMapper,
+  };
+}
+
+function definePlatformProject(platform, otherPlatform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/device/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  projects: [
+    defineNodeProject('unit'),
+    defineNodeProject('build'),
+    definePlatformProject('ios', 'android'),
+    definePlatformProject('android', 'ios'),
+  ],
+};

@@ -1,0 +1,6 @@
+import type { WidgetContent } from '@/domain/widgets';
+
+export interface Widgets {
+  /** Replaces all earlier content and redraws every widget. */
+  publish(content: WidgetContent): Promise<void>;
+}
