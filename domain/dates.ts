@@ -26,7 +26,9 @@ export interface ClockReading {
 }
 
 export const MS_PER_MINUTE = 60_000;
+export const DAYS_PER_WEEK = 7;
 const DATE_FORMAT = 'YYYY-MM-DD';
+const DATE_PATTERN = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
 /** `utcOffsetMinutes` is positive east of Greenwich. */
 export function createClockReading(epochMs: number, utcOffsetMinutes: number): ClockReading {
@@ -58,4 +60,53 @@ export function getDayOfYear(date: LocalDate): number {
 /** The default `pattern` gives `Fri 12 Mar`. */
 export function formatDate(date: LocalDate, pattern = 'ddd D MMM'): string {
   return dayjs.utc(date).format(pattern);
+}
+
+/** `Fri 12 Mar`, with the year appended when it differs from the year of `today`. */
+export function formatRecordDate(date: LocalDate, today: LocalDate): string {
+  return isSamePeriod(date, today, 'year') ? formatDate(date) : formatDate(date, 'ddd D MMM YYYY');
+}
+
+/** `8–14 Mar`, or `28 Feb – 6 Mar` across months. */
+export function formatDateRange({ start, end }: DateRange): string {
+  const startLabel = formatDate(start, isSamePeriod(start, end, 'month') ? 'D–' : 'D MMM – ');
+  return startLabel + formatDate(end, 'D MMM');
+}
+
+/** `0:04:59`. `durationMs` must be under 24 hours. */
+export function formatElapsedTime(durationMs: number): string {
+  return dayjs.utc(durationMs).format('H:mm:ss');
+}
+
+function isSamePeriod(first: LocalDate, second: LocalDate, period: 'month' | 'year'): boolean {
+  return dayjs.utc(first).isSame(dayjs.utc(second), period);
+}
+
+export function getLastDateOfMonth(date: LocalDate): LocalDate {
+  return dayjs.utc(date).endOf('month').format(DATE_FORMAT);
+}
+
+export function isLocalDate(text: string): boolean {
+  if (!DATE_PATTERN.test(text)) return false;
+  // Every month has 28 days. Skipping dayjs for them keeps the load of a long history fast.
+  return Number(text.slice(8)) <= 28 || dayjs.utc(text).date() > 28;
+}
+
+export function isInRange(date: LocalDate, range: DateRange): boolean {
+  return range.start <= date && date <= range.end;
+}
+
+export function filterByRange<Item extends { date: LocalDate }>(
+  items: readonly Item[],
+  range: DateRange,
+): Item[] {
+  return items.filter((item) => isInRange(item.date, range));
+}
+
+/** Within one date, the item that is later in `items` comes first. */
+export function sortNewestFirst<Item extends { date: LocalDate }>(items: readonly Item[]): Item[] {
+  return [...items].reverse().sort((first, second) => {
+    if (first.date === second.date) return 0;
+    return first.date < second.date ? 1 : -1;
+  });
 }

@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GAP } from '@/constants/layout';
+
+import { ErrorNotice } from './Notice';
+import { Text } from './Text';
+
+/** The props that every form control shares. */
+export interface ControlProps<Value> {
+  label: string;
+  value: Value;
+  error?: string;
+  onChange(value: NonNullable<Value>): void;
+}
+
+interface FieldProps {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}
+
+/** A control with its label above and its error below. */
+export function Field({ label, error, children }: FieldProps): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Text>{label}</Text>
+      {children}
+      <ErrorNotice message={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: GAP } });

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/common/Button';
+import { ErrorNotice } from '@/components/common/Notice';
+import { BUTTON_HEIGHT, GAP, INSET } from '@/constants/layout';
+
+export interface BottomBarProps {
+  /** Fills the remaining width. */
+  mainAction?: ReactNode;
+  secondaryAction?: ReactNode;
+  /** Why the last action failed. */
+  error?: string;
+  onBack?(): void;
+}
+
+export function BottomBar({
+  mainAction,
+  secondaryAction,
+  error,
+  onBack,
+}: BottomBarProps): ReactElement {
+  return (
+    <View style={styles.bar}>
+      <ErrorNotice message={error} />
+      <View style={styles.actions}>
+        {onBack && (
+          <View style={styles.back}>
+            <IconButton label="Back" icon="arrow-left" onPress={onBack} />
+          </View>
+        )}
+        {secondaryAction}
+        <View style={styles.mainAction}>{mainAction}</View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: GAP, paddingHorizontal: INSET, paddingTop: GAP / 2, paddingBottom: INSET },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  back: { flexDirection: 'row', minHeight: BUTTON_HEIGHT },
+  mainAction: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+import type { Timestamp } from './dates';
+import { excludeArchived } from './names';
+import { UNDECIDED_POLICY } from './policies';
+import {
+  type Decision,
+  type ItemKind,
+  QUIET_STEPS,
+  type QuietStep,
+  type TechItem,
+} from './records/inventory';
+
+const REMOVAL_STEPS: Record<ItemKind, QuietStep[]> = {
+  app: ['uninstall'],
+  service: ['sign_out', 'silence'],
+  device: ['put_away'],
+};
+
+export function createItem(
+  { id, name, kind }: Pick<TechItem, 'id' | 'name' | 'kind'>,
+  updatedAt: Timestamp,
+): TechItem {
+  return {
+    id,
+    name,
+    kind,
+    ...UNDECIDED_POLICY,
+    replacement: null,
+    doneSteps: [],
+    archived: false,
+    updatedAt,
+  };
+}
+
+/** Archived items are excluded. */
+export function filterByDecision(items: readonly TechItem[], decision: Decision): TechItem[] {
+  return excludeArchived(items).filter((item) => item.decision === decision);
+}
+
+/** The items that can have a replacement or a slip: removed ones, then restricted ones. */
+export function listLimitedItems(items: readonly TechItem[]): TechItem[] {
+  return [...filterByDecision(items, 'remove'), ...filterByDecision(items, 'restrict')];
+}
+
+function listQuietSteps(item: TechItem): QuietStep[] {
+  return item.decision === 'remove' ? REMOVAL_STEPS[item.kind] : ['silence'];
+}
+
+export interface ChecklistEntry {
+  step: QuietStep;
+  item: TechItem;
+  isDone: boolean;
+}
+
+/** The day-4 checklist, ordered by step. */
+export function buildQuietChecklist(items: readonly TechItem[]): ChecklistEntry[] {
+  const limitedItems = listLimitedItems(items);
+  return QUIET_STEPS.flatMap((step) =>
+    limitedItems
+      .filter((item) => listQuietSteps(item).includes(step))
+      .map((item) => ({ step, item, isDone: item.doneSteps.includes(step) })),
+  );
+}
+
+/** The rule, purpose and replacement stay, as the defaults of the next sort. */
+export function resetItemDecision(item: TechItem, updatedAt: Timestamp): TechItem {
+  return { ...item, decision: 'undecided', doneSteps: [], updatedAt };
+}
