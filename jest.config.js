@@ -15,6 +15,7 @@ function definePlatformProject(platform, otherPlatform) {
     testMatch: ['<rootDir>/test/device/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/device/setup.ts'],
     moduleNameMapper,
   };
 }

@@ -1,0 +1,2 @@
+/** OpenTodayIntent.swift and OpenTodayActivity.kt in plugins/ open the same URL. */
+export const TODAY_URL = 'fallow://today';
