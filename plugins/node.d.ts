@@ -1,0 +1,2 @@
+// Config plugins run in Node during `expo prebuild`.
+/// <reference types="node" />
