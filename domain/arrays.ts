@@ -1,8 +1,15 @@
+import { requireDefined } from './assertions';
+
 export function findById<Item extends { id: string }>(
   items: readonly Item[],
   id: string | null | undefined,
 ): Item | undefined {
   return items.find((item) => item.id === id);
+}
+
+/** Like `findById`, but throws when no item has `id`. */
+export function getById<Item extends { id: string }>(items: readonly Item[], id: string): Item {
+  return requireDefined(findById(items, id), `the record with id ${id}`);
 }
 
 export function sumBy<Item>(items: readonly Item[], getAmount: (item: Item) => number): number {

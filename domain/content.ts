@@ -16,6 +16,7 @@ export type Tool =
   | 'journal'
   | 'firstWeek'
   | 'solitude'
+  | 'activityLog'
   | 'suggestions'
   | 'logActivity'
   | 'review'

@@ -68,7 +68,7 @@ export function createIntegerSchema(
   );
 }
 
-export function createRatingSchema(message: string): v.GenericSchema<number> {
+export function createRatingSchema(message?: string): v.GenericSchema<number> {
   return createIntegerSchema(1, MAX_RATING, message);
 }
 

@@ -1,4 +1,4 @@
-import type { CollectionName, Dataset } from './dataset';
+import type { CollectionName, Dataset, RecordTypes } from './dataset';
 import { hasDuplicateNames } from './names';
 import { isProgramOpen } from './program';
 
@@ -10,15 +10,15 @@ export interface IntegrityViolation {
 interface ForeignKey {
   source: CollectionName;
   target: CollectionName;
-  listIds(dataset: Dataset): (string | null | undefined)[];
+  listIds(record: RecordTypes[CollectionName]): (string | null | undefined)[];
 }
 
 function defineForeignKey<Source extends CollectionName>(
   source: Source,
   target: CollectionName,
-  listRecordIds: (record: Dataset[Source][number]) => (string | null | undefined)[],
+  listIds: (record: RecordTypes[Source]) => (string | null | undefined)[],
 ): ForeignKey {
-  return { source, target, listIds: (dataset) => dataset[source].flatMap(listRecordIds) };
+  return { source, target, listIds };
 }
 
 const FOREIGN_KEYS = [
@@ -45,6 +45,19 @@ function collectIds(records: readonly { id: string }[]): Set<string> {
   return new Set(records.map((record) => record.id));
 }
 
+/** Always false once text has been quarantined, since that text may hold the target of a link. */
+export function hasDanglingLink(
+  dataset: Dataset,
+  collection: CollectionName,
+  records: readonly RecordTypes[CollectionName][],
+): boolean {
+  if (dataset.quarantine.length > 0) return false;
+  return FOREIGN_KEYS.filter(({ source }) => source === collection).some(({ target, listIds }) => {
+    const targetIds = collectIds(dataset[target]);
+    return records.flatMap(listIds).some((id) => id && !targetIds.has(id));
+  });
+}
+
 /** Checks the constraints that span several records, which no record schema can express. */
 export function listIntegrityViolations(dataset: Dataset): IntegrityViolation[] {
   const violations: IntegrityViolation[] = [];
@@ -52,6 +65,9 @@ export function listIntegrityViolations(dataset: Dataset): IntegrityViolation[] 
   for (const collection of Object.keys(dataset) as CollectionName[]) {
     if (collectIds(dataset[collection]).size < dataset[collection].length) {
       violations.push({ collection, kind: 'duplicate_id' });
+    }
+    if (hasDanglingLink(dataset, collection, dataset[collection])) {
+      violations.push({ collection, kind: 'dangling_link' });
     }
   }
   for (const collection of ['values', 'items', 'activities'] as const) {
@@ -64,12 +80,6 @@ export function listIntegrityViolations(dataset: Dataset): IntegrityViolation[] 
   }
   if (dataset.programs.slice(0, -1).some(isProgramOpen)) {
     violations.push({ collection: 'programs', kind: 'too_many' });
-  }
-  for (const { source, target, listIds } of FOREIGN_KEYS) {
-    const targetIds = collectIds(dataset[target]);
-    if (listIds(dataset).some((id) => id && !targetIds.has(id))) {
-      violations.push({ collection: source, kind: 'dangling_link' });
-    }
   }
   return violations;
 }

@@ -11,7 +11,6 @@ import {
   type Value,
   ValueSchema,
 } from './records/profile';
-import type { RatingDay, ValueRating } from './records/program';
 import { parseInput, ValidationError } from './validation';
 
 const ValuesInputSchema = v.object({
@@ -87,17 +86,4 @@ export function parseValuesInput(input: ValuesInput, storedValues: readonly Valu
     throw new ValidationError({ [`values.${index}.name`]: message });
   });
   return { values, intention };
-}
-
-/** The ratings given on `dayNumber` of one program, keyed by value id. */
-export function getRatingsByValue(
-  ratings: readonly ValueRating[],
-  programId: string | undefined,
-  dayNumber: RatingDay,
-): Partial<Record<string, number>> {
-  return Object.fromEntries(
-    ratings
-      .filter((rating) => rating.programId === programId && rating.dayNumber === dayNumber)
-      .map(({ valueId, rating }) => [valueId, rating]),
-  );
 }

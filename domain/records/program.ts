@@ -44,7 +44,7 @@ export const ValueRatingSchema = v.object({
   programId: IdSchema,
   valueId: IdSchema,
   dayNumber: v.picklist([1, PROGRAM_DAY_COUNT]),
-  rating: createRatingSchema('Choose a rating.'),
+  rating: createRatingSchema(),
 });
 export type ValueRating = v.InferOutput<typeof ValueRatingSchema>;
 export type RatingDay = ValueRating['dayNumber'];

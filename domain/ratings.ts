@@ -1,0 +1,38 @@
+import { createCompositeId } from './dataset';
+import type { Value } from './records/profile';
+import type { RatingDay, ValueRating } from './records/program';
+import { ValidationError } from './validation';
+
+/** Keyed by value id. */
+export type RatingsByValue = Partial<Record<string, number>>;
+
+export interface RatingsInput {
+  programId: string;
+  dayNumber: RatingDay;
+  ratings: RatingsByValue;
+}
+
+export function getRatingsByValue(
+  valueRatings: readonly ValueRating[],
+  programId: string,
+  dayNumber: RatingDay,
+): RatingsByValue {
+  return Object.fromEntries(
+    valueRatings
+      .filter((record) => record.programId === programId && record.dayNumber === dayNumber)
+      .map(({ valueId, rating }) => [valueId, rating]),
+  );
+}
+
+/** Each of `values` needs a rating. The error is keyed by the id of the first that has none. */
+export function parseRatingsInput(
+  { programId, dayNumber, ratings }: RatingsInput,
+  values: readonly Value[],
+): ValueRating[] {
+  return values.map(({ id: valueId, name }) => {
+    const rating = ratings[valueId];
+    if (rating === undefined) throw new ValidationError({ [valueId]: `Rate ${name} first.` });
+    const id = createCompositeId(programId, dayNumber, valueId);
+    return { id, programId, valueId, dayNumber, rating };
+  });
+}

@@ -1,0 +1,81 @@
+import { SUGGESTIONS } from '@/content';
+import { getById } from '@/domain/arrays';
+import { parseMinutes } from '@/domain/fields';
+import { type TimeLogInput, validateRecordDate } from '@/domain/logs';
+import { excludeArchived, findByName, resolveNameConflict } from '@/domain/names';
+import {
+  ActivityLogSchema,
+  type Category,
+  type OfflineActivity,
+  OfflineActivitySchema,
+} from '@/domain/records/activities';
+import { parseInput } from '@/domain/validation';
+
+import { runMutation } from './database';
+import { useRecords } from './records';
+import { createId } from './services';
+
+export interface ActivityInput extends Omit<OfflineActivity, 'category' | 'archived'> {
+  category: Category | null;
+}
+
+export interface ActivityLogInput extends TimeLogInput {
+  activityId: string | null;
+}
+
+export function useActivities(): OfflineActivity[] {
+  return excludeArchived(useRecords('activities'));
+}
+
+export function saveActivity(input: ActivityInput): Promise<void> {
+  return runMutation(async (database) => {
+    const activity = parseInput(OfflineActivitySchema, { ...input, archived: false });
+    await database.put('activities', resolveNameConflict(database.dataset.activities, activity));
+  });
+}
+
+/** Reuses or restores the activity called `name`, or else creates it, from a suggestion if any. */
+export function addActivityByName(name: string): Promise<OfflineActivity> {
+  return runMutation(async (database) => {
+    const suggestion = findByName(SUGGESTIONS, name);
+    const fields = findByName(database.dataset.activities, name) ?? {
+      id: createId(),
+      name,
+      category: suggestion?.category ?? 'other',
+      valueLink: null,
+      fromSuggestion: suggestion !== undefined,
+    };
+    const activity = parseInput(OfflineActivitySchema, { ...fields, archived: false });
+    await database.put('activities', activity);
+    return activity;
+  });
+}
+
+/** An activity that has logs is archived instead, so that the logs keep its name. */
+export function deleteActivity(id: string): Promise<void> {
+  return runMutation(async (database, now) => {
+    const { activities, activityLogs, items } = database.dataset;
+    const unlinkedItems = items
+      .filter((item) => item.replacement?.activityId === id)
+      .map((item) => ({ ...item, replacement: null, updatedAt: now.timestamp }));
+    await database.put('items', ...unlinkedItems);
+
+    if (activityLogs.some((log) => log.activityId === id)) {
+      await database.put('activities', { ...getById(activities, id), archived: true });
+    } else {
+      await database.remove('activities', id);
+    }
+  });
+}
+
+export function saveActivityLog(input: ActivityLogInput): Promise<void> {
+  return runMutation(async (database, now) => {
+    const log = parseInput(ActivityLogSchema, { ...input, minutes: parseMinutes(input.minutes) });
+    validateRecordDate(log, database.dataset.activityLogs, now.date);
+    await database.put('activityLogs', log);
+  });
+}
+
+export function deleteActivityLog(id: string): Promise<void> {
+  return runMutation((database) => database.remove('activityLogs', id));
+}
