@@ -68,3 +68,6 @@ export const COLLECTION_LABELS: Record<CollectionName, string> = {
   reviewDrafts: 'review drafts',
   quarantine: 'set-aside text',
 };
+
+export const FREE_TIER_NOTE =
+  'Days 1–7, the journal and logging are free. One purchase opens days 8–30, weekly reviews, Insights and widgets.';

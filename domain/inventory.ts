@@ -9,6 +9,9 @@ import {
   type TechItem,
 } from './records/inventory';
 
+/** An item with one of these decisions can have a replacement, a checklist step and slips. */
+export const LIMITING_DECISIONS: readonly Decision[] = ['remove', 'restrict'];
+
 const REMOVAL_STEPS: Record<ItemKind, QuietStep[]> = {
   app: ['uninstall'],
   service: ['sign_out', 'silence'],
@@ -31,14 +34,22 @@ export function createItem(
   };
 }
 
+/** Such an item can be deleted without a confirmation, because one tap adds it again. */
+export function hasOnlyName(item: TechItem): boolean {
+  return item.decision === 'undecided' && item.rule === '' && item.replacement === null;
+}
+
+export function hasSortedItem(items: readonly TechItem[]): boolean {
+  return items.some((item) => item.decision !== 'undecided');
+}
+
 /** Archived items are excluded. */
 export function filterByDecision(items: readonly TechItem[], decision: Decision): TechItem[] {
   return excludeArchived(items).filter((item) => item.decision === decision);
 }
 
-/** The items that can have a replacement or a slip: removed ones, then restricted ones. */
 export function listLimitedItems(items: readonly TechItem[]): TechItem[] {
-  return [...filterByDecision(items, 'remove'), ...filterByDecision(items, 'restrict')];
+  return LIMITING_DECISIONS.flatMap((decision) => filterByDecision(items, decision));
 }
 
 function listQuietSteps(item: TechItem): QuietStep[] {

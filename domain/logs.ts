@@ -1,5 +1,6 @@
 import { findById } from './arrays';
 import type { LocalDate } from './dates';
+import type { ActivityLog } from './records/activities';
 import { ValidationError } from './validation';
 
 interface DatedRecord {
@@ -23,4 +24,19 @@ export function validateRecordDate(
   if (record.date > today && record.date !== findById(storedRecords, record.id)?.date) {
     throw new ValidationError({ date: 'Choose today or an earlier day.' });
   }
+}
+
+/** An activity that has logs is archived instead of deleted, so that the logs keep its name. */
+export function hasLogs(activityLogs: readonly ActivityLog[], activityId: string): boolean {
+  return activityLogs.some((log) => log.activityId === activityId);
+}
+
+/** The form values for a stored record, or for a new one that has only an id and a date. */
+export function createTimeLogInput({
+  id,
+  date,
+  minutes,
+  note = '',
+}: DatedRecord & { minutes?: number; note?: string }): TimeLogInput {
+  return { id, date, minutes: minutes ? String(minutes) : '', note };
 }

@@ -24,6 +24,11 @@ export function findByName<Item extends Named>(
   return items.find((item) => normalizeName(item.name) === normalizedName);
 }
 
+/** The record can be missing only when its page was corrupt and has been quarantined. */
+export function getNameById(records: readonly (Named & { id: string })[], id: string): string {
+  return findById(records, id)?.name ?? 'Unnamed';
+}
+
 /** Another record of `records` that has the name of `record`. */
 export function findNameConflict<Item extends Named & { id: string }>(
   records: readonly Item[],

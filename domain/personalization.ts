@@ -5,14 +5,14 @@ import type { Dataset } from './dataset';
 import { type DateRange, filterByRange } from './dates';
 import { filterByDecision, listLimitedItems } from './inventory';
 import { excludeArchived } from './names';
-import { formatCount, formatDuration, formatList } from './text';
+import { formatCount, formatDuration, formatNames } from './text';
 import { listActivityTotals, listValueTotals } from './totals';
 import { listCurrentValues } from './values';
 
 const PLACEHOLDER = /\{\w+\}/g;
 const MAX_LISTED_ITEM_COUNT = 3;
 
-export type PersonalRecords = Pick<
+type PersonalRecords = Pick<
   Dataset,
   'profile' | 'values' | 'items' | 'activities' | 'activityLogs' | 'slips'
 >;
@@ -31,10 +31,10 @@ function trimFullStop(sentence: string | undefined): string | undefined {
   return sentence?.replace(/([^.])\.$/, '$1');
 }
 
-function abbreviateList(names: readonly string[]): string {
-  if (names.length <= MAX_LISTED_ITEM_COUNT + 1) return formatList(names);
-  const remainder = `${names.length - MAX_LISTED_ITEM_COUNT} more`;
-  return formatList([...names.slice(0, MAX_LISTED_ITEM_COUNT), remainder]);
+function abbreviateNames(items: readonly { name: string }[]): string {
+  if (items.length <= MAX_LISTED_ITEM_COUNT + 1) return formatNames(items);
+  const remainder = { name: `${items.length - MAX_LISTED_ITEM_COUNT} more` };
+  return formatNames([...items.slice(0, MAX_LISTED_ITEM_COUNT), remainder]);
 }
 
 /** Where several records fit a placeholder, `dayNumber` rotates through them. */
@@ -57,7 +57,7 @@ function buildSubstitutions(
 
   return {
     '{intention}': trimFullStop(records.profile[0]?.intention),
-    '{values}': formatList(values.map(({ name }) => name)),
+    '{values}': formatNames(values),
     '{value}': value?.name,
     '{meaning}': trimFullStop(value?.meaning),
     '{neglectedValue}':
@@ -65,7 +65,7 @@ function buildSubstitutions(
         ? findMaxBy(currentValueTotals, (total) => -total.minutes)?.value?.name
         : undefined,
     '{itemCount}': items.length > 0 ? formatCount(items.length, 'item') : undefined,
-    '{removedItems}': abbreviateList(removedItems.map(({ name }) => name)),
+    '{removedItems}': abbreviateNames(removedItems),
     '{removedItem}': getCyclicItem(removedItems, dayNumber)?.name,
     '{restrictedItem}': restrictedItem?.name,
     '{rule}': trimFullStop(restrictedItem?.rule),

@@ -1,13 +1,12 @@
 import { findById } from './arrays';
 import { createCompositeId, type Dataset } from './dataset';
 import { type DateRange, filterByRange } from './dates';
-import { filterByDecision } from './inventory';
 import { excludeArchived } from './names';
 import { pickPolicy } from './policies';
-import type { ItemDecision, Slip, TechItem } from './records/inventory';
+import type { ItemDecision, Slip, TechItem, UsagePolicy } from './records/inventory';
 import { type ActivityTotal, listActivityTotals } from './totals';
 
-type DecisionRecords = Pick<Dataset, 'items' | 'itemDecisions'>;
+type Outcome = 'pending' | 'returned' | 'staysRemoved';
 
 /** The stored decisions on `item`, or a new record whose `first` is the item's current policy. */
 export function getItemDecision(
@@ -28,23 +27,30 @@ export function getItemDecision(
   );
 }
 
-/** Removed items that the participant has not yet confirmed as staying removed. */
-export function listPendingItems(
-  { items, itemDecisions }: DecisionRecords,
-  programId: string,
-): TechItem[] {
-  return filterByDecision(items, 'remove').filter(
-    (item) => getItemDecision(itemDecisions, programId, item).second?.decision !== 'remove',
-  );
+/** The last decision on an item that any program has recorded. */
+export function findLatestPolicy(
+  itemDecisions: readonly ItemDecision[],
+  itemId: string,
+): UsagePolicy | undefined {
+  const decision = itemDecisions.findLast((candidate) => candidate.itemId === itemId);
+  return decision?.second ?? decision?.first;
 }
 
-export function listDecidedItems(records: DecisionRecords, programId: string): TechItem[] {
-  const pendingItems = listPendingItems(records, programId);
-  return excludeArchived(records.items).filter(
-    (item) =>
-      !pendingItems.includes(item) &&
-      getItemDecision(records.itemDecisions, programId, item).second !== null,
-  );
+/** Groups the items that one program removed by how far Reintroduce has got with them. */
+export function groupByOutcome(
+  { items, itemDecisions }: Pick<Dataset, 'items' | 'itemDecisions'>,
+  programId: string,
+): Record<Outcome, TechItem[]> {
+  const groups: Record<Outcome, TechItem[]> = { pending: [], returned: [], staysRemoved: [] };
+  for (const item of excludeArchived(items)) {
+    const { second } = getItemDecision(itemDecisions, programId, item);
+    if (item.decision === 'remove') {
+      groups[second?.decision === 'remove' ? 'staysRemoved' : 'pending'].push(item);
+    } else if (second) {
+      groups.returned.push(item);
+    }
+  }
+  return groups;
 }
 
 export interface ItemHistory {

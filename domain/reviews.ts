@@ -6,8 +6,14 @@ import type { DayRange } from './programDates';
 import type { Program } from './records/program';
 import { REVIEW_WEEK_COUNT, type ReviewDraft, type WeeklyReview } from './records/review';
 
+export const REVIEW_WEEKS = listIntegers(1, REVIEW_WEEK_COUNT);
+
 export function getWeekDays(week: number): DayRange {
   return { firstDay: (week - 1) * DAYS_PER_WEEK + 1, lastDay: week * DAYS_PER_WEEK };
+}
+
+export function getWeekOfDay(dayNumber: number): number {
+  return Math.ceil(dayNumber / DAYS_PER_WEEK);
 }
 
 export function createReviewDraft(programId: string, week: number): ReviewDraft {
@@ -25,12 +31,13 @@ export function findReview<Review extends ReviewDraft>(
 
 /** A review is due from the last day of its week until it is done. Earliest first. */
 export function listDueWeeks(
-  program: Program,
+  program: Program | undefined,
   reviews: readonly WeeklyReview[],
   today: LocalDate,
 ): number[] {
+  if (!program) return [];
   const reachedDay = getProgramDay(program, today) ?? 0;
-  return listIntegers(1, REVIEW_WEEK_COUNT).filter(
+  return REVIEW_WEEKS.filter(
     (week) => getWeekDays(week).lastDay <= reachedDay && !findReview(reviews, program.id, week),
   );
 }

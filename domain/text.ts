@@ -22,7 +22,8 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 /** `A`, `A and B`, `A, B and C`. */
-export function formatList(names: readonly string[]): string {
+export function formatNames(records: readonly { name: string }[]): string {
+  const names = records.map(({ name }) => name);
   if (names.length < 2) return names.join('');
   return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
 }

@@ -49,6 +49,11 @@ export function getValueLabel(
   return profile[0]?.values.includes(value.id) ? value.name : `${value.name} (past value)`;
 }
 
+/** `Rest: “a slow morning”`, or the name alone when there is no meaning. */
+export function describeValue({ name, meaning }: Value): string {
+  return meaning === '' ? name : `${name}: “${meaning}”`;
+}
+
 export function validateValueCount(valueCount: number): void {
   if (valueCount < 1) throw new ValidationError({ values: 'Choose at least one value.' });
   if (valueCount > MAX_VALUE_COUNT) {

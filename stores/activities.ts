@@ -1,7 +1,8 @@
 import { SUGGESTIONS } from '@/content';
 import { getById } from '@/domain/arrays';
+import type { Dataset } from '@/domain/dataset';
 import { parseMinutes } from '@/domain/fields';
-import { type TimeLogInput, validateRecordDate } from '@/domain/logs';
+import { hasLogs, type TimeLogInput, validateRecordDate } from '@/domain/logs';
 import { excludeArchived, findByName, resolveNameConflict } from '@/domain/names';
 import {
   ActivityLogSchema,
@@ -25,6 +26,11 @@ export interface ActivityLogInput extends TimeLogInput {
 
 export function useActivities(): OfflineActivity[] {
   return excludeArchived(useRecords('activities'));
+}
+
+/** Includes the archived activities, whose logs still count. */
+export function useActivityRecords(): Pick<Dataset, 'activities' | 'activityLogs'> {
+  return { activities: useRecords('activities'), activityLogs: useRecords('activityLogs') };
 }
 
 export function saveActivity(input: ActivityInput): Promise<void> {
@@ -51,7 +57,6 @@ export function addActivityByName(name: string): Promise<OfflineActivity> {
   });
 }
 
-/** An activity that has logs is archived instead, so that the logs keep its name. */
 export function deleteActivity(id: string): Promise<void> {
   return runMutation(async (database, now) => {
     const { activities, activityLogs, items } = database.dataset;
@@ -60,7 +65,7 @@ export function deleteActivity(id: string): Promise<void> {
       .map((item) => ({ ...item, replacement: null, updatedAt: now.timestamp }));
     await database.put('items', ...unlinkedItems);
 
-    if (activityLogs.some((log) => log.activityId === id)) {
+    if (hasLogs(activityLogs, id)) {
       await database.put('activities', { ...getById(activities, id), archived: true });
     } else {
       await database.remove('activities', id);

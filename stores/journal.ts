@@ -1,4 +1,5 @@
 import { PROMPTS } from '@/content';
+import { findById, getById } from '@/domain/arrays';
 import { type Prompt, selectPrompt } from '@/domain/content';
 import type { LocalDate } from '@/domain/dates';
 import { hasVisibleText } from '@/domain/fields';
@@ -8,7 +9,11 @@ import { type JournalDraft, JournalDraftSchema } from '@/domain/records/journal'
 import type { Program } from '@/domain/records/program';
 import { parseInput } from '@/domain/validation';
 
+import { readClock } from './clock';
 import { runMutation } from './database';
+import { runDraftMutation } from './drafts';
+import { getRecords, useRecordIds, useRecords } from './records';
+import { createId } from './services';
 
 export function getPromptOnDate(
   program: Program | undefined,
@@ -18,11 +23,30 @@ export function getPromptOnDate(
   return selectPrompt(PROMPTS, getDayOnDate(program, date, today), date);
 }
 
+export function useHasNewEntryDraft(): boolean {
+  const journal = useRecords('journal');
+  return useRecordIds('journalDrafts').some((id) => !findById(journal, id));
+}
+
+/** Resumes a stored draft if there is one. Without `entryId`, the draft is for a new entry. */
+export function openJournalDraft(entryId: string | undefined): JournalDraft {
+  const journal = getRecords('journal');
+  const drafts = getRecords('journalDrafts');
+  if (entryId) return findById(drafts, entryId) ?? getById(journal, entryId);
+
+  const storedDraft = drafts.find(({ id }) => !findById(journal, id));
+  if (storedDraft) return storedDraft;
+  const { date } = readClock();
+  const prompt = getPromptOnDate(getRecords('programs').at(-1), date, date);
+  return { id: createId(), date, promptId: prompt.id, text: '', mood: null };
+}
+
 /** A draft without text is removed. */
 export function saveJournalDraft(draft: JournalDraft): Promise<void> {
-  if (!hasVisibleText(draft.text)) return deleteJournalDraft(draft.id);
-  return runMutation((database) =>
-    database.put('journalDrafts', parseInput(JournalDraftSchema, draft)),
+  return runDraftMutation(draft.id, (database) =>
+    hasVisibleText(draft.text)
+      ? database.put('journalDrafts', parseInput(JournalDraftSchema, draft))
+      : database.remove('journalDrafts', draft.id),
   );
 }
 

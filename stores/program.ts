@@ -1,4 +1,5 @@
-import type { ClockReading, LocalDate } from '@/domain/dates';
+import { getById } from '@/domain/arrays';
+import type { ClockReading, DateRange, LocalDate } from '@/domain/dates';
 import { resetItemDecision } from '@/domain/inventory';
 import {
   applyElapsedTime,
@@ -9,6 +10,7 @@ import {
   getProgramState,
   isProgramRunning,
 } from '@/domain/program';
+import { type DayRange, getProgramDates } from '@/domain/programDates';
 import type { Program } from '@/domain/records/program';
 import { getItemDecision } from '@/domain/reintroduction';
 import { ValidationError } from '@/domain/validation';
@@ -26,6 +28,10 @@ export function useProgram(): Program | undefined {
   const program = useRecords('programs').at(-1);
   const today = useToday();
   return program && { ...program, state: getProgramState(program, today) };
+}
+
+export function useProgramDates(programId: string, days?: DayRange): DateRange {
+  return getProgramDates(getById(useRecords('programs'), programId), useToday(), days);
 }
 
 /** Brings the latest program up to `now`, applies `transition`, and stores any change. */

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi, useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 
 import type { CollectionName, Dataset } from '@/domain/dataset';
 import type { Unsubscribe } from '@/services/appEvents';
@@ -13,6 +14,12 @@ function getStore<Name extends CollectionName>(name: Name): StoreApi<Dataset[Nam
 
 export function useRecords<Name extends CollectionName>(name: Name): Dataset[Name] {
   return useStore(getStore(name));
+}
+
+/** Re-renders when a record is added or removed, but not when one is edited. */
+export function useRecordIds(name: CollectionName): string[] {
+  const selectIds = useShallow((records: Dataset[CollectionName]) => records.map(({ id }) => id));
+  return useStore(getStore(name), selectIds);
 }
 
 export function getRecords<Name extends CollectionName>(name: Name): Dataset[Name] {

@@ -1,10 +1,19 @@
 import { type ReviewDraft, ReviewDraftSchema, WeeklyReviewSchema } from '@/domain/records/review';
+import { createReviewDraft, findReview } from '@/domain/reviews';
 import { parseInput } from '@/domain/validation';
 
 import { runMutation } from './database';
+import { runDraftMutation } from './drafts';
+import { getRecords } from './records';
+
+/** Starts from the stored draft, or else from the saved review, or else blank. */
+export function openReviewDraft(programId: string, week: number): ReviewDraft {
+  const candidates = [...getRecords('reviewDrafts'), ...getRecords('reviews')];
+  return findReview(candidates, programId, week) ?? createReviewDraft(programId, week);
+}
 
 export function saveReviewDraft(draft: ReviewDraft): Promise<void> {
-  return runMutation((database) =>
+  return runDraftMutation(draft.id, (database) =>
     database.put('reviewDrafts', parseInput(ReviewDraftSchema, draft)),
   );
 }

@@ -5,11 +5,16 @@ import { SplitRow } from '@/components/common/layout';
 import { Caption, Text } from '@/components/common/Text';
 import { createStylesHook } from '@/components/theme';
 import { GAP } from '@/constants/layout';
+import { formatDuration } from '@/domain/text';
 
-export interface Bar {
+interface Bar {
   label: string;
   amount: number;
   amountLabel: string;
+}
+
+export function createDurationBar(label: string, minutes: number): Bar {
+  return { label, amount: minutes, amountLabel: minutes > 0 ? formatDuration(minutes) : 'none' };
 }
 
 interface BarListProps {

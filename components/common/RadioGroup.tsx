@@ -22,7 +22,7 @@ export function createRecordOptions(
   return records.map(({ id, name }) => ({ value: id, label: name }));
 }
 
-interface RadioGroupProps<Value> extends ControlProps<Value | null> {
+interface RadioGroupProps<Value> extends ControlProps<NoInfer<Value> | null> {
   options: readonly Option<Value>[];
   /** Without it, each option is as wide as its label. */
   columnCount?: number;

@@ -9,7 +9,7 @@ import { FadeIn } from './FadeIn';
 import { Gradient } from './Gradient';
 
 interface PageProps {
-  /** Stays above the keyboard. A page without one relies on the tab bar for its bottom inset. */
+  /** Stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -21,7 +21,7 @@ export function PageFrame({ footer, children }: PageProps): ReactElement {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: footer ? insets.bottom : 0,
+    paddingBottom: insets.bottom,
   };
   return (
     <Gradient style={[styles.fill, safeAreaStyle]}>

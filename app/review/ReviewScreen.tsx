@@ -1,0 +1,48 @@
+import { type ReactElement, useState } from 'react';
+
+import type { ScreenProps } from '@/app/navigation/routes';
+import { StackPage } from '@/app/navigation/StackPage';
+import { Button, IconButton } from '@/components/common/Button';
+import { Text } from '@/components/common/Text';
+import { Card } from '@/components/ui/Card';
+import { formatDateRange } from '@/domain/dates';
+import { findReview, getWeekDays } from '@/domain/reviews';
+import { useProgramDates } from '@/stores/program';
+import { useRecords } from '@/stores/records';
+
+import { ReviewAnswers } from './ReviewAnswers';
+import { ReviewForm } from './ReviewForm';
+import { WeekSummary } from './WeekSummary';
+
+/** The form until the review is saved, and the review to reread from then on. */
+export function ReviewScreen({ navigation, route }: ScreenProps<'Review'>): ReactElement {
+  const { programId, week } = route.params;
+  const review = findReview(useRecords('reviews'), programId, week);
+  const [isEditing, setIsEditing] = useState(!review);
+  const days = getWeekDays(week);
+  const dates = useProgramDates(programId, days);
+  const heading = {
+    metadata: `Days ${days.firstDay}–${days.lastDay} | ${formatDateRange(dates)}`,
+    title: `Week ${week} review`,
+  };
+
+  if (!review || isEditing) {
+    return <ReviewForm {...heading} {...route.params} onSaved={() => setIsEditing(false)} />;
+  }
+  return (
+    <StackPage
+      {...heading}
+      secondaryAction={
+        <IconButton label="Edit answers" icon="edit-2" onPress={() => setIsEditing(true)} />
+      }
+      mainAction={<Button variant="filled" label="Done" onPress={navigation.goBack} />}
+    >
+      <ReviewAnswers review={review} />
+      <Card>
+        <Text>A change lasts longer once it is written into a rule.</Text>
+        <Button label="Edit a rule" onPress={() => navigation.navigate('Rules')} />
+      </Card>
+      <WeekSummary programId={programId} week={week} />
+    </StackPage>
+  );
+}
