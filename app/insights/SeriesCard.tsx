@@ -6,7 +6,7 @@ import { SplitRow } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
 import { Card } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/Sheet';
-import { type DateRange, formatDate, formatDateRange } from '@/domain/dates';
+import { type DateRange, DAYS_PER_WEEK, formatDate, formatDateRange } from '@/domain/dates';
 import type { BucketUnit, Series } from '@/domain/insights';
 
 function formatBucket(range: DateRange, unit: BucketUnit): string {
@@ -42,6 +42,7 @@ export function SeriesCard({
     );
   }
 
+  const isOneWeek = unit === 'day' && points.length === DAYS_PER_WEEK;
   const axisPattern = unit === 'month' ? 'MMM YYYY' : 'D MMM';
   const startLabel = formatDate(range.start, axisPattern);
   const endLabel = formatDate(range.end, axisPattern);
@@ -61,8 +62,11 @@ export function SeriesCard({
       <Chart
         description={`${label}, ${startLabel} to ${endLabel}. Lowest ${lowest}, highest ${highest}.`}
         amounts={points.map(({ amount }) => amount)}
-        startLabel={startLabel}
-        endLabel={endLabel}
+        xLabels={
+          isOneWeek
+            ? points.map((point) => formatDate(point.range.start, 'dd'))
+            : [startLabel, endLabel]
+        }
         {...chartProps}
       />
       {isSheetOpen && (

@@ -29,6 +29,7 @@ export function PolicyFields({ form }: { form: Form<PolicyInput> }): ReactElemen
     <>
       <Card>
         <ValueChoice
+          isProminent
           label="Which value does it serve?"
           otherOptions={OTHER_PURPOSES}
           {...form.getFieldProps('purpose')}
@@ -36,6 +37,7 @@ export function PolicyFields({ form }: { form: Form<PolicyInput> }): ReactElemen
       </Card>
       <Card>
         <RadioField
+          isProminent
           label="What will you do with it?"
           options={DECISION_OPTIONS}
           columnCount={3}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useStackNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
+import { Spacer } from '@/components/common/layout';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { CATEGORY_LABELS } from '@/content/labels';
@@ -20,7 +21,9 @@ export function ActivityList(): ReactElement {
   const logsByActivity = groupBy(useRecords('activityLogs'), (log) => log.activityId);
   return (
     <>
-      {activities.length === 0 && (
+      {activities.length > 0 ? (
+        <Spacer />
+      ) : (
         <EmptyState
           icon="compass"
           title="No activities yet."

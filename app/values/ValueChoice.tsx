@@ -10,6 +10,7 @@ import { useCurrentValues, useValueRecords } from '@/stores/profile';
 interface ValueChoiceProps extends ControlProps<string | null> {
   /** Listed after the values. */
   otherOptions: readonly Option<string>[];
+  isProminent?: boolean;
 }
 
 /** Offers the current values, and a past value only if the record being edited links it. */

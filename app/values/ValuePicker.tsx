@@ -4,6 +4,7 @@ import type { Form } from '@/app/forms/useForm';
 import { Button } from '@/components/common/Button';
 import { Choice } from '@/components/common/Choice';
 import { Grid, Spacer } from '@/components/common/layout';
+import { ErrorNotice } from '@/components/common/Notice';
 import { Caption, Text } from '@/components/common/Text';
 import { PRESET_VALUE_NAMES } from '@/content';
 import { findByName } from '@/domain/names';
@@ -61,7 +62,11 @@ export function ValuePicker({ form }: { form: Form<ValuesInput> }): ReactElement
         ))}
       </Grid>
       <Button label="Custom value" icon="plus" onPress={() => form.run(async () => openSheet())} />
-      <Caption isCentered>{`${selection.length} of ${MAX_VALUE_COUNT} chosen`}</Caption>
+      {form.fieldErrors.values ? (
+        <ErrorNotice message={form.fieldErrors.values} />
+      ) : (
+        <Caption isCentered>{`${selection.length} of ${MAX_VALUE_COUNT} chosen`}</Caption>
+      )}
       {isSheetOpen && (
         <CustomValueSheet onAdd={selectValue} onClose={() => setIsSheetOpen(false)} />
       )}

@@ -48,7 +48,7 @@ export function ValuesScreen({ route }: ScreenProps<'SetUp' | 'EditValues'>): Re
         key={step}
         metadata={`${isOnboarding ? 'Set-up' : 'Values'} | ${step} of 2`}
         title={step === 1 ? 'What do you want more room for?' : 'In your own words'}
-        error={form.failure ?? form.fieldErrors.values}
+        error={form.failure}
         mainAction={
           <Button
             variant="filled"

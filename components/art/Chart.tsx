@@ -23,17 +23,11 @@ export interface ChartProps {
   amounts: readonly (number | null)[];
   minAmount: number;
   maxAmount: number;
-  startLabel: string;
-  endLabel: string;
+  /** One label per amount, or two for the ends of the axis. */
+  xLabels: readonly string[];
 }
 
-export function Chart({
-  kind,
-  description,
-  startLabel,
-  endLabel,
-  ...data
-}: ChartProps): ReactElement {
+export function Chart({ kind, description, xLabels, ...data }: ChartProps): ReactElement {
   const { palette } = useTheme();
   const [width, setWidth] = useState(0);
   const plot = { ...data, width, height: PLOT_HEIGHT };
@@ -45,7 +39,9 @@ export function Chart({
     <View accessible role="img" aria-label={description} style={styles.chart}>
       <View style={styles.yAxis}>
         {ticks.map((tick) => (
-          <Caption key={tick}>{formatNumber(tick)}</Caption>
+          <Caption key={tick} maxFontSizeMultiplier={1.4}>
+            {formatNumber(tick)}
+          </Caption>
         ))}
       </View>
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -63,8 +59,15 @@ export function Chart({
           </G>
         </Svg>
         <View style={styles.xAxis}>
-          <Caption>{startLabel}</Caption>
-          <Caption>{endLabel}</Caption>
+          {xLabels.map((label) => (
+            <Caption
+              key={label}
+              maxFontSizeMultiplier={1.4}
+              style={xLabels.length > 2 && styles.columnLabel}
+            >
+              {label}
+            </Caption>
+          ))}
         </View>
       </View>
     </View>
@@ -80,5 +83,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
-  xAxis: { flexDirection: 'row', justifyContent: 'space-between', gap: GAP },
+  xAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+  columnLabel: { flex: 1, textAlign: 'center' },
 });

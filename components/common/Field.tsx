@@ -17,18 +17,22 @@ export interface ControlProps<Value> {
 interface FieldProps {
   label: string;
   error?: string;
+  /** For the main question of a screen. */
+  isProminent?: boolean;
   children: ReactNode;
 }
 
 /** A control with its label above and its error below. */
-export function Field({ label, error, children }: FieldProps): ReactElement {
+export function Field({ label, error, isProminent, children }: FieldProps): ReactElement {
   return (
     <View style={styles.field}>
-      <Text>{label}</Text>
+      <Text size={isProminent ? 'heading' : 'body'} isStrong={isProminent}>
+        {label}
+      </Text>
       {children}
       <ErrorNotice message={error} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: GAP } });
+const styles = StyleSheet.create({ field: { gap: GAP, paddingTop: GAP / 2 } });

@@ -56,9 +56,12 @@ export function RadioGroup<Value extends string>({
   );
 }
 
-export function RadioField<Value extends string>(props: RadioGroupProps<Value>): ReactElement {
+export function RadioField<Value extends string>({
+  isProminent,
+  ...props
+}: RadioGroupProps<Value> & { isProminent?: boolean }): ReactElement {
   return (
-    <Field label={props.label} error={props.error}>
+    <Field label={props.label} error={props.error} isProminent={isProminent}>
       <RadioGroup {...props} />
     </Field>
   );

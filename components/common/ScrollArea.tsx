@@ -45,8 +45,10 @@ export function ScrollArea({ children }: { children: ReactNode }): ReactElement 
   return (
     <ScrollView
       ref={scrollViewRef}
+      // Lets a hardware keyboard scroll a page that has no control of its own.
       tabIndex={0}
       contentContainerStyle={styles.container}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={32}
       onLayout={handleLayout}

@@ -83,8 +83,8 @@ export function TextField({
 }
 
 const useStyles = createStylesHook((palette) => ({
-  field: { gap: GAP },
-  growing: { flexGrow: 1 },
+  field: { gap: GAP, paddingTop: GAP / 2 },
+  growing: { flexGrow: 1, paddingTop: 0 },
   inputRow: { flexDirection: 'row', gap: GAP },
   pageRow: { flexGrow: 1, minHeight: 150 },
   input: {

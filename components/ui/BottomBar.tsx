@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/common/Button';
 import { ErrorNotice } from '@/components/common/Notice';
-import { BUTTON_HEIGHT, GAP, INSET } from '@/constants/layout';
+import { createStylesHook } from '@/components/theme';
+import { BUTTON_HEIGHT, GAP, INSET, LINE_WIDTH } from '@/constants/layout';
 
 export interface BottomBarProps {
   /** Fills the remaining width. */
@@ -20,6 +21,7 @@ export function BottomBar({
   error,
   onBack,
 }: BottomBarProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.bar}>
       <ErrorNotice message={error} />
@@ -36,9 +38,15 @@ export function BottomBar({
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { gap: GAP, paddingHorizontal: INSET, paddingTop: GAP / 2, paddingBottom: INSET },
+const useStyles = createStylesHook((palette) => ({
+  bar: {
+    gap: GAP,
+    padding: INSET,
+    paddingTop: GAP,
+    borderTopWidth: LINE_WIDTH,
+    borderColor: palette.input,
+  },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   back: { flexDirection: 'row', minHeight: BUTTON_HEIGHT },
   mainAction: { flexGrow: 1, flexShrink: 1 },
-});
+}));

@@ -78,7 +78,7 @@ function createDailyRecords(days: SampleDay[]): Partial<Dataset> {
       date,
       promptId: `prompt-${day}`,
       text: ENTRY_TEXTS[day % ENTRY_TEXTS.length] ?? '',
-      mood: 2 + Math.floor(day / 11) + (day % 2),
+      mood: Math.round(2.5 + day / 15 + Math.sin(day) * 0.8),
       updatedAt: getNoon(date),
     })),
     solitude: days.map(({ day, date }) => ({
