@@ -4,23 +4,25 @@ import { getDayOfYear, type LocalDate } from './dates';
 import { getStage, type Stage, STAGE_DAYS } from './program';
 import type { Category } from './records/activities';
 
-/** A screen that a task links to. */
-export type Tool =
-  | 'rateValues'
-  | 'listItems'
-  | 'sortItems'
-  | 'replacements'
-  | 'checklist'
-  | 'inventory'
-  | 'rules'
-  | 'journal'
-  | 'firstWeek'
-  | 'solitude'
-  | 'activityLog'
-  | 'suggestions'
-  | 'logActivity'
-  | 'review'
-  | 'reintroduce';
+/** The screens that a task can link to. */
+export const TOOLS = [
+  'rateValues',
+  'listItems',
+  'sortItems',
+  'replacements',
+  'checklist',
+  'inventory',
+  'rules',
+  'journal',
+  'firstWeek',
+  'solitude',
+  'activityLog',
+  'suggestions',
+  'logActivity',
+  'review',
+  'reintroduce',
+] as const;
+export type Tool = (typeof TOOLS)[number];
 
 export interface Task {
   id: string;
