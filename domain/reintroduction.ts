@@ -46,7 +46,7 @@ export function groupByOutcome(
     const { second } = getItemDecision(itemDecisions, programId, item);
     if (item.decision === 'remove') {
       groups[second?.decision === 'remove' ? 'staysRemoved' : 'pending'].push(item);
-    } else if (second) {
+    } else if (second && item.decision !== 'undecided') {
       groups.returned.push(item);
     }
   }

@@ -35,6 +35,7 @@ export function saveItem(input: ItemInput): Promise<void> {
       ...parsePolicyInput(input),
       name: input.name,
       kind: input.kind,
+      archived: false,
       updatedAt: now.timestamp,
     });
     await database.put('items', resolveNameConflict(items, item));
