@@ -12,7 +12,8 @@ type PageChanges = Map<Page, readonly StoredRecord[]>;
 
 /**
  * The loaded records, written through to storage one page at a time. `dataset` changes only after
- * a write has resolved. Callers must await each write before they start the next.
+ * a write has resolved. Callers must await each write before they start the next, and call
+ * `restoreDirtyPage` before they continue after a rejected one.
  */
 export class Database {
   dataset: Dataset;
@@ -55,7 +56,6 @@ export class Database {
 
   /** Does nothing when no record has `id`. */
   async remove(collection: CollectionName, id: string): Promise<void> {
-    await this.restoreDirtyPage();
     const page = this.findPage(collection, id);
     if (!page) return;
     const remainingRecords = page.records.filter((record) => record.id !== id);
@@ -63,8 +63,6 @@ export class Database {
   }
 
   async writePage(page: Page, records: readonly StoredRecord[]): Promise<void> {
-    if (page !== this.dirtyPage) await this.restoreDirtyPage();
-
     this.dirtyPage = page;
     if (records.length > 0) await this.storage.setItem(formatPageKey(page), serializePage(records));
     else await this.storage.removeItem(formatPageKey(page));
@@ -75,8 +73,16 @@ export class Database {
   }
 
   /** Makes storage match `dataset` again, so that no later write builds on an unknown state. */
-  private async restoreDirtyPage(): Promise<void> {
+  async restoreDirtyPage(): Promise<void> {
     if (this.dirtyPage) await this.writePage(this.dirtyPage, this.dirtyPage.records);
+  }
+
+  /** An empty page after every existing page of `collection`. It has no key until it is written. */
+  appendPage(collection: CollectionName): Page {
+    const lastPageNumber = this.listPages(collection).at(-1)?.pageNumber ?? 0;
+    const page = { collection, pageNumber: lastPageNumber + 1, records: [] };
+    this.pages.push(page);
+    return page;
   }
 
   private listPages(collection: CollectionName): Page[] {
@@ -98,8 +104,6 @@ export class Database {
       const recordCount = (changes.get(lastPage) ?? lastPage.records).length;
       if (recordCount < COLLECTIONS[collection].pageSize) return lastPage;
     }
-    const page = { collection, pageNumber: (lastPage?.pageNumber ?? 0) + 1, records: [] };
-    this.pages.push(page);
-    return page;
+    return this.appendPage(collection);
   }
 }

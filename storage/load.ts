@@ -5,7 +5,7 @@ import { formatPageKey, type Page, type PageAddress, parsePage, parsePageKey } f
 import { recoverKeys } from './replace';
 
 export type LoadProblem =
-  | { kind: 'read_failed'; page?: Page }
+  | { kind: 'read_failed'; page?: Page; rawText?: undefined }
   | { kind: 'corrupt' | 'newer_version'; page: Page; rawText: string };
 
 export interface LoadResult {

@@ -3,14 +3,18 @@ import type { QuarantinedText } from '@/domain/records/quarantine';
 import type { LoadResult } from './load';
 import { formatPageKey } from './pages';
 
-/** The raw text of each page that could not be parsed and has no quarantined copy yet. */
+/**
+ * The raw text of each page that could not be parsed and has no quarantined copy yet. A page that
+ * could not be read has an empty `text`, which tells the import that links into it may dangle.
+ */
 export function listUnparsedTexts(
   { database, problems }: LoadResult,
   createId: () => string,
 ): QuarantinedText[] {
   return problems
-    .filter((problem) => problem.kind !== 'read_failed')
-    .map(({ page, rawText }) => ({ id: createId(), key: formatPageKey(page), text: rawText }))
+    .flatMap(({ page, rawText = '' }) =>
+      page ? { id: createId(), key: formatPageKey(page), text: rawText } : [],
+    )
     .filter(
       ({ key, text }) =>
         !database.dataset.quarantine.some((copy) => copy.key === key && copy.text === text),
@@ -29,7 +33,10 @@ export async function quarantineCorruptPages(
 ): Promise<void> {
   if (!canQuarantine(loadResult)) throw new Error('Expected every problem to be a corrupt page');
   const { database, problems } = loadResult;
-  await database.put('quarantine', ...listUnparsedTexts(loadResult, createId));
+  for (const copy of listUnparsedTexts(loadResult, createId)) {
+    // `put` could reuse a quarantine page that is itself corrupt and has not been copied yet.
+    await database.writePage(database.appendPage('quarantine'), [copy]);
+  }
   for (const { page } of problems) {
     if (page) await database.writePage(page, page.records);
   }

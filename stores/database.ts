@@ -49,6 +49,7 @@ export function runMutation<Result>(
       throw new Error('The database is not writable, or was replaced while the mutation waited');
     }
     try {
+      await database.restoreDirtyPage();
       return await mutation(database, refreshToday());
     } finally {
       publishDataset(database.dataset);
