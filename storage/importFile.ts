@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { COLLECTION_LABELS } from '@/content/labels';
 import type { CollectionName, Dataset } from '@/domain/dataset';
 import { type IntegrityViolation, listIntegrityViolations } from '@/domain/integrity';
+import { QuarantinedTextSchema } from '@/domain/records/quarantine';
 import { ValidationError } from '@/domain/validation';
 import type { PickedFile } from '@/services/files';
 
@@ -58,7 +59,9 @@ function parseCollection(collection: CollectionName, json: unknown): StoredRecor
   const result = v.safeParse(v.array(COLLECTIONS[collection].schema), json, { abortEarly: true });
   if (result.success) return result.output;
   // Quarantined text is unreadable by definition, so it must never block the other records.
-  if (collection === 'quarantine') return [];
+  if (collection === 'quarantine') {
+    return Array.isArray(json) ? json.filter((record) => v.is(QuarantinedTextSchema, record)) : [];
+  }
 
   const [index, field = 'content'] = v.getDotPath(result.issues[0])?.split('.') ?? [];
   if (index === undefined) rejectCollection(collection, 'the list of records is missing');

@@ -32,8 +32,9 @@ export async function importData(): Promise<void> {
   const file = await files.pickFile();
   if (!file) return;
   const dataset = await readImportFile(file);
-  // Without the permission, the reminder sync would turn the imported reminder off.
-  if (dataset.profile[0]?.reminderTime) await reminders.requestPermission();
+  // Without the permission, the reminder sync turns the imported reminder off. A failed request
+  // has only that effect too.
+  if (dataset.profile[0]?.reminderTime) await reminders.requestPermission().catch(() => 'denied');
 
   await runMaintenance(async ({ database, problems }) => {
     if (problems.length > 0 || !isDatasetEmpty(database.dataset)) {
