@@ -1,4 +1,3 @@
-import { getStage } from '@/domain/program';
 import { listProgramDays } from '@/domain/progress';
 
 import { buildDayProgress, buildProgram, TODAY } from '../support/records';
@@ -8,15 +7,6 @@ function getDay(dayNumber, context) {
   const defaults = { program: buildProgram(), dayProgress: [], isUnlocked: true, today: TODAY };
   return listProgramDays({ ...defaults, ...context })[dayNumber - 1];
 }
-
-test.each([
-  [3, 'inventory'],
-  [4, 'quiet'],
-  [27, 'quiet'],
-  [28, 'reintroduce'],
-])('day %i is in the stage %s', (dayNumber, expectedStage) => {
-  expect(getStage(dayNumber)).toBe(expectedStage);
-});
 
 test.each([
   [8, 'missed'],

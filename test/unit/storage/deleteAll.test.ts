@@ -26,40 +26,42 @@ function expectEverythingCleared() {
   expect(services.files.exportedFiles).toEqual([]);
 }
 
-test('clears the records, the reminder, the widgets and old export files', async () => {
-  await deleteAllData();
-  await waitUntilIdle();
+describe('deleteAllData', () => {
+  test('clears the records, the reminder, the widgets and old export files', async () => {
+    await deleteAllData();
+    await waitUntilIdle();
 
-  expectEverythingCleared();
-});
+    expectEverythingCleared();
+  });
 
-test('is not undone by saves that are pending before or behind it', async () => {
-  services.storage.writeDelayMs = 100;
+  test('is not undone by saves that are pending before or behind it', async () => {
+    services.storage.writeDelayMs = 100;
 
-  await Promise.allSettled([
-    saveJournalEntry(buildJournalDraft({ id: 'before' })),
-    deleteAllData(),
-    saveJournalDraft(buildJournalDraft({ id: 'behind' })),
-    waitUntilIdle(),
-  ]);
+    await Promise.allSettled([
+      saveJournalEntry(buildJournalDraft({ id: 'before' })),
+      deleteAllData(),
+      saveJournalDraft(buildJournalDraft({ id: 'behind' })),
+      waitUntilIdle(),
+    ]);
 
-  expectEverythingCleared();
-});
+    expectEverythingCleared();
+  });
 
-// Write 0 sets the erase marker, 1 to 17 remove the pages, and 18 removes the marker.
-test.each([1, 9, 18])('finishes at the next launch after a crash at write %i', async (index) => {
-  services.storage.injectWriteFault('crash', index);
-  await expect(deleteAllData()).rejects.toThrow(StorageError);
+  // Write 0 sets the erase marker, 1 to 17 remove the pages, and 18 removes the marker.
+  test.each([1, 9, 18])('finishes at the next launch after a crash at write %i', async (index) => {
+    services.storage.injectWriteFault('crash', index);
+    await expect(deleteAllData()).rejects.toThrow(StorageError);
 
-  await relaunchApp();
+    await relaunchApp();
 
-  expectEverythingCleared();
-});
+    expectEverythingCleared();
+  });
 
-test('deletes nothing when its first write is rejected', async () => {
-  services.storage.injectWriteFault('reject');
+  test('deletes nothing when its first write is rejected', async () => {
+    services.storage.injectWriteFault('reject');
 
-  await expect(deleteAllData()).rejects.toThrow(StorageError);
+    await expect(deleteAllData()).rejects.toThrow(StorageError);
 
-  expect(getDataset()).toEqual(DATASET);
+    expect(getDataset()).toEqual(DATASET);
+  });
 });

@@ -1,3 +1,4 @@
+import { findLatestPolicy } from '@/domain/reintroduction';
 import { beginProgram } from '@/stores/program';
 import { getRecords } from '@/stores/records';
 
@@ -14,61 +15,69 @@ const RESTRICTION = buildPolicy({
   valueLink: 'family',
 });
 
-test('is stored after the first program', async () => {
-  await launchApp({ now: AFTER_COMPLETION });
-
-  await beginProgram(START_DATE);
-
-  expect(getRecords('programs')).toMatchObject([
-    { startDate: '2027-03-01', state: 'completed' },
-    { startDate: '2027-04-05', state: 'active' },
-  ]);
-});
-
-test('starts with the old inventory to sort again', async () => {
-  const item = buildItem({ ...RESTRICTION, doneSteps: ['silence'] });
-  await launchApp({ now: AFTER_COMPLETION, items: [item] });
-
-  await beginProgram(START_DATE);
-
-  expect(getRecords('items')).toMatchObject([
-    { decision: 'undecided', doneSteps: [], rule: 'After dinner', valueLink: 'family' },
-  ]);
-});
-
-test('stores the sort of the first program as its decisions', async () => {
-  await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)] });
-
-  await beginProgram(START_DATE);
-
-  expect(getRecords('itemDecisions')).toEqual([buildItemDecision({ first: RESTRICTION })]);
-});
-
-test('keeps both decisions on an item that the first program reintroduced', async () => {
-  const itemDecisions = [buildItemDecision({ missed: 'yes', second: RESTRICTION })];
-  await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)], itemDecisions });
-
-  await beginProgram(START_DATE);
-
-  expect(getRecords('itemDecisions')).toEqual(itemDecisions);
-});
-
-test.each(['dayProgress', 'valueRatings', 'reviews', 'journal', 'solitude', 'activityLogs'])(
-  'keeps the earlier %s',
-  async (collection) => {
-    const dataset = buildCompleteDataset();
-    await launchApp({ now: AFTER_COMPLETION, ...dataset });
+describe('a second program', () => {
+  test('is stored after the first program', async () => {
+    await launchApp({ now: AFTER_COMPLETION });
 
     await beginProgram(START_DATE);
 
-    expect(getRecords(collection)).toEqual(dataset[collection]);
-  },
-);
+    expect(getRecords('programs')).toMatchObject([
+      { startDate: '2027-03-01', state: 'completed' },
+      { startDate: '2027-04-05', state: 'active' },
+    ]);
+  });
 
-test('leaves the inventory sorted when its start date is refused', async () => {
-  await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)] });
+  test('starts with the old inventory to sort again', async () => {
+    const item = buildItem({ ...RESTRICTION, doneSteps: ['silence'] });
+    await launchApp({ now: AFTER_COMPLETION, items: [item] });
 
-  await catchFieldErrors(() => beginProgram('2027-04-04'));
+    await beginProgram(START_DATE);
 
-  expect(getRecords('items')).toEqual([buildItem(RESTRICTION)]);
+    expect(getRecords('items')).toMatchObject([
+      { decision: 'undecided', doneSteps: [], rule: 'After dinner', valueLink: 'family' },
+    ]);
+  });
+
+  test('stores the sort of the first program as its decisions', async () => {
+    await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)] });
+
+    await beginProgram(START_DATE);
+
+    expect(getRecords('itemDecisions')).toEqual([buildItemDecision({ first: RESTRICTION })]);
+  });
+
+  test('keeps both decisions on an item that the first program reintroduced', async () => {
+    const itemDecisions = [buildItemDecision({ missed: 'yes', second: RESTRICTION })];
+    await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)], itemDecisions });
+
+    await beginProgram(START_DATE);
+
+    expect(getRecords('itemDecisions')).toEqual(itemDecisions);
+  });
+
+  test('recalls the later of two decisions for the new sort', () => {
+    const itemDecisions = [buildItemDecision({ second: RESTRICTION })];
+
+    expect(findLatestPolicy(itemDecisions, 'whatsapp')).toEqual(RESTRICTION);
+  });
+
+  test.each(['dayProgress', 'valueRatings', 'reviews', 'journal', 'solitude', 'activityLogs'])(
+    'keeps the earlier %s',
+    async (collection) => {
+      const dataset = buildCompleteDataset();
+      await launchApp({ now: AFTER_COMPLETION, ...dataset });
+
+      await beginProgram(START_DATE);
+
+      expect(getRecords(collection)).toEqual(dataset[collection]);
+    },
+  );
+
+  test('leaves the inventory sorted when its start date is refused', async () => {
+    await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)] });
+
+    await catchFieldErrors(() => beginProgram('2027-04-04'));
+
+    expect(getRecords('items')).toEqual([buildItem(RESTRICTION)]);
+  });
 });
