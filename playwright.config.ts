@@ -9,6 +9,13 @@ function findChromium(): string {
   return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command]).toString().trim();
 }
 
+export function createStaticServer(
+  directory: string,
+  port: number,
+): { command: string; port: number } {
+  return { command: `expo serve ${directory} --port ${port}`, port };
+}
+
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
@@ -23,9 +30,5 @@ export default defineConfig({
     timezoneId: 'Europe/London',
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: {
-    command: `expo serve dev/dist --port ${PORT}`,
-    port: PORT,
-    env: { EXPO_OFFLINE: '1' },
-  },
+  webServer: createStaticServer('dev/dist', PORT),
 });

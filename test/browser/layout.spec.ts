@@ -12,7 +12,7 @@ test.describe('at 320×568, with text at 100 % and 200 %', () => {
       expect(await page.evaluate(listClippedTexts)).toEqual([]);
 
       await page.evaluate(doubleTextSize);
-      expect(await page.evaluate(listClippedTexts)).toEqual([]);
+      await expect.poll(() => page.evaluate(listClippedTexts)).toEqual([]);
     });
   }
 });
