@@ -11,9 +11,8 @@ import type { Services } from '@/services';
 import { useProfile } from '@/stores/profile';
 
 import { ErrorBoundary } from './launch/ErrorBoundary';
-import { LoadProblemScreen } from './launch/LoadProblemScreen';
+import { RootScreen } from './launch/RootScreen';
 import { useLaunch } from './launch/useLaunch';
-import { RootNavigator } from './navigation/RootNavigator';
 
 function useAppColorScheme(): ColorScheme {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -36,11 +35,7 @@ export function App({ services }: { services: Services }): ReactElement {
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           {loadResult && (
             <ErrorBoundary resetLabel="Back to Today">
-              {loadResult.problems.length > 0 ? (
-                <LoadProblemScreen problems={loadResult.problems} />
-              ) : (
-                <RootNavigator />
-              )}
+              <RootScreen problems={loadResult.problems} />
             </ErrorBoundary>
           )}
         </ColorSchemeContext>

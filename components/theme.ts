@@ -10,15 +10,13 @@ export function useTheme(): { scheme: ColorScheme; palette: Palette } {
   return { scheme, palette: PALETTES[scheme] };
 }
 
-/** Builds one style sheet per color scheme, and returns a hook that selects the active one. */
+/** Returns a hook for the style sheet of the active color scheme, which is built on first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(defineStyles(PALETTES.light)),
-    dark: StyleSheet.create(defineStyles(PALETTES.dark)),
-  };
+  const sheets: Partial<Record<ColorScheme, Styles>> = {};
   return function useStyles() {
-    return sheets[useContext(ColorSchemeContext)];
+    const { scheme, palette } = useTheme();
+    return (sheets[scheme] ??= StyleSheet.create(defineStyles(palette)));
   };
 }

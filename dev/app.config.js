@@ -6,5 +6,5 @@ module.exports = {
   version,
   scheme,
   userInterfaceStyle,
-  web: { favicon: '../assets/icon-light.png' },
+  web: { favicon: require.resolve('../assets/icon-light.png') },
 };

@@ -1,6 +1,6 @@
 import { createCompositeId } from './dataset';
 import type { Value } from './records/profile';
-import type { RatingDay, ValueRating } from './records/program';
+import { PROGRAM_DAY_COUNT, type RatingDay, type ValueRating } from './records/program';
 import { ValidationError } from './validation';
 
 /** Keyed by value id. */
@@ -10,6 +10,10 @@ export interface RatingsInput {
   programId: string;
   dayNumber: RatingDay;
   ratings: RatingsByValue;
+}
+
+export function getRatingDay(dayNumber: number): RatingDay {
+  return dayNumber === 1 ? 1 : PROGRAM_DAY_COUNT;
 }
 
 export function getRatingsByValue(
@@ -31,7 +35,8 @@ export function parseRatingsInput(
 ): ValueRating[] {
   return values.map(({ id: valueId, name }) => {
     const rating = ratings[valueId];
-    if (rating === undefined) throw new ValidationError({ [valueId]: `Rate ${name} first.` });
+    if (rating === undefined)
+      throw new ValidationError({ [valueId]: `Choose a rating for ${name}.` });
     const id = createCompositeId(programId, dayNumber, valueId);
     return { id, programId, valueId, dayNumber, rating };
   });

@@ -1,21 +1,26 @@
 import type { Dataset } from './dataset';
-import { addDays, type LocalDate } from './dates';
+import type { LocalDate } from './dates';
+
+const MS_PER_DAY = 86_400_000;
+
+/** `Date.parse` reads a bare date as UTC. dayjs is too slow to run for ten years of records. */
+function getEpochDay(date: LocalDate): number {
+  return Date.parse(date) / MS_PER_DAY;
+}
 
 /** Consecutive dates, back from today or yesterday, with an entry, solitude or a done task. */
 export function countStreakDays(
   { journal, solitude, dayProgress }: Pick<Dataset, 'journal' | 'solitude' | 'dayProgress'>,
   today: LocalDate,
 ): number {
-  const activeDates = new Set([
-    ...journal.map((entry) => entry.date),
-    ...solitude.map((session) => session.date),
-    ...dayProgress.map((progress) => progress.doneOn),
-  ]);
-  let date = activeDates.has(today) ? today : addDays(today, -1);
+  const activeDays = new Set<number>();
+  for (const { date } of journal) activeDays.add(getEpochDay(date));
+  for (const { date } of solitude) activeDays.add(getEpochDay(date));
+  for (const { doneOn } of dayProgress) if (doneOn) activeDays.add(getEpochDay(doneOn));
+
+  const currentDay = getEpochDay(today);
+  const lastDay = activeDays.has(currentDay) ? currentDay : currentDay - 1;
   let dayCount = 0;
-  while (activeDates.has(date)) {
-    dayCount += 1;
-    date = addDays(date, -1);
-  }
+  while (activeDays.has(lastDay - dayCount)) dayCount += 1;
   return dayCount;
 }

@@ -4,8 +4,9 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US');
+/** `5,000`. It avoids `toLocaleString`, whose first call loads locale data during the launch. */
+export function formatNumber(integer: number): string {
+  return String(integer).replace(/\B(?=(\d{3})+$)/g, ',');
 }
 
 /** `1 item`, `8 items`. */

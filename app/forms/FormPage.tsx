@@ -6,15 +6,13 @@ import { Button } from '@/components/common/Button';
 
 import { type Confirmation, ConfirmButton } from './ConfirmButton';
 import { DiscardGuard } from './DiscardGuard';
-import type { DraftStatus } from './useDraftAutosave';
+import type { DraftForm } from './useDraftForm';
 import type { Form } from './useForm';
 
 interface FormPageProps<Values> {
   metadata: string;
   title: string;
-  form: Form<Values>;
-  /** For a form that is autosaved. Leaving it needs no confirmation unless the autosave failed. */
-  draftStatus?: DraftStatus;
+  form: Form<Values> | DraftForm<Values>;
   deletion?: Confirmation | false;
   children: ReactNode;
   onSave(values: Values): Promise<void>;
@@ -27,29 +25,31 @@ export function FormPage<Values>({
   metadata,
   title,
   form,
-  draftStatus,
   deletion,
   children,
   onSave,
   onSaved,
 }: FormPageProps<Values>): ReactElement {
   const { isClosing, closeScreen } = useCloseScreen();
-  const isAutosaved = draftStatus !== undefined && !draftStatus.error;
+  const draftForm = 'getDraft' in form ? form : undefined;
+  // A stored draft survives leaving the screen, so only a failed one needs a confirmation.
+  const isDirty = draftForm ? draftForm.draftError !== undefined : form.isDirty;
 
   function handleSave(): void {
-    if (!isClosing) form.run(() => onSave(form.values).then(onSaved ?? closeScreen));
+    const values = draftForm?.getDraft() ?? form.values;
+    if (!isClosing) form.run(() => onSave(values).then(onSaved ?? closeScreen));
   }
 
   return (
     <StackPage
       metadata={metadata}
       title={title}
-      error={form.failure ?? draftStatus?.error}
+      error={form.failure ?? draftForm?.draftError}
       mainAction={<Button variant="filled" label="Save" onPress={handleSave} />}
       secondaryAction={deletion && <ConfirmButton isIconOnly {...deletion} onDone={closeScreen} />}
     >
       {children}
-      <DiscardGuard isDirty={form.isDirty && !isAutosaved && !isClosing} />
+      <DiscardGuard isDirty={isDirty && !isClosing} />
     </StackPage>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { type FieldErrors, ValidationError } from '@/domain/validation';
 
@@ -41,11 +41,11 @@ export function useAction(failureMessage = DEFAULT_FAILURE_MESSAGE): Action {
     }
   }
 
-  const clearFieldError = useCallback((field: string): void => {
-    setFieldErrors((errors) =>
-      Object.fromEntries(Object.entries(errors).filter(([path]) => path.split('.')[0] !== field)),
-    );
-  }, []);
+  function clearFieldError(field: string): void {
+    const errors = Object.entries(fieldErrors);
+    const otherErrors = errors.filter(([path]) => path.split('.')[0] !== field);
+    if (otherErrors.length < errors.length) setFieldErrors(Object.fromEntries(otherErrors));
+  }
 
   return { isRunning, fieldErrors, failure, run, clearFieldError };
 }

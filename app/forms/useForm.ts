@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { ControlProps } from '@/components/common/Field';
@@ -17,19 +17,19 @@ export interface Form<Values> extends Action {
 }
 
 /** Holds a form's values. The rules live in the store action that `run` is given. */
-export function useForm<Values extends object>(getInitialValues: () => Values): Form<Values> {
+export function useForm<Values extends object>(
+  getInitialValues: () => Values,
+  onFieldChange?: (name: string, value: unknown) => void,
+): Form<Values> {
   const [initialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
   const action = useAction();
-  const { clearFieldError, fieldErrors } = action;
 
-  const setField = useCallback<Form<Values>['setField']>(
-    (name, value) => {
-      setValues((current) => ({ ...current, [name]: value }));
-      clearFieldError(name);
-    },
-    [clearFieldError],
-  );
+  function setField(name: string, value: unknown): void {
+    setValues((current) => ({ ...current, [name]: value }));
+    action.clearFieldError(name);
+    onFieldChange?.(name, value);
+  }
 
   return {
     ...action,
@@ -38,7 +38,7 @@ export function useForm<Values extends object>(getInitialValues: () => Values): 
     setField,
     getFieldProps: (name) => ({
       value: values[name],
-      error: fieldErrors[name],
+      error: action.fieldErrors[name],
       onChange: (value) => setField(name, value),
     }),
   };

@@ -1,9 +1,8 @@
-import { type ReactElement, useCallback, useMemo } from 'react';
+import type { ReactElement } from 'react';
 
 import { type Confirmation, ConfirmButton } from '@/app/forms/ConfirmButton';
 import { FormPage } from '@/app/forms/FormPage';
-import { useDraftAutosave } from '@/app/forms/useDraftAutosave';
-import { useForm } from '@/app/forms/useForm';
+import { useDraftForm } from '@/app/forms/useDraftForm';
 import { useInitialRecord } from '@/app/forms/useInitialRecord';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { RatingField } from '@/components/common/RatingField';
@@ -25,30 +24,26 @@ import {
   saveJournalDraft,
   saveJournalEntry,
 } from '@/stores/journal';
-import { useRecordIds, useRecords } from '@/stores/records';
+import { useProgram } from '@/stores/program';
+import { useRecordIds } from '@/stores/records';
 
 import { EntryDateChoice } from './EntryDateChoice';
 
 /** `Day 12 | Fri 12 Mar`. */
 function useDateLabel(date: LocalDate): string {
-  const program = useRecords('programs').at(-1);
   const today = useToday();
-  return useMemo(() => {
-    const dayNumber = getDayOnDate(program, date, today);
-    return joinMetadata(dayNumber !== null && `Day ${dayNumber}`, formatRecordDate(date, today));
-  }, [program, date, today]);
+  const dayNumber = getDayOnDate(useProgram(), date, today);
+  return joinMetadata(dayNumber !== null && `Day ${dayNumber}`, formatRecordDate(date, today));
 }
 
 export function EditEntryScreen({ navigation, route }: ScreenProps<'EditEntry'>): ReactElement {
   const { entryId } = route.params;
   const isNew = entryId === undefined;
-  const form = useForm(() => openJournalDraft(entryId));
-  const { values: draft, setField } = form;
-  const draftStatus = useDraftAutosave(draft, saveJournalDraft);
+  const form = useDraftForm(() => openJournalDraft(entryId), saveJournalDraft);
+  const draft = form.values;
   const hasDraft = useRecordIds('journalDrafts').includes(draft.id);
   const isResumedEdit = useInitialRecord('journalDrafts', entryId) !== undefined;
   const dateLabel = useDateLabel(draft.date);
-  const setMood = useCallback((mood: number) => setField('mood', mood), [setField]);
 
   const draftDeletion: Confirmation = {
     label: isNew ? 'Discard draft' : 'Discard unsaved changes',
@@ -69,7 +64,6 @@ export function EditEntryScreen({ navigation, route }: ScreenProps<'EditEntry'>)
       metadata={dateLabel}
       title="Journal"
       form={form}
-      draftStatus={draftStatus}
       deletion={isNew ? hasDraft && draftDeletion : entryDeletion}
       onSave={saveJournalEntry}
     >
@@ -82,15 +76,12 @@ export function EditEntryScreen({ navigation, route }: ScreenProps<'EditEntry'>)
         size="page"
         autoFocus={isNew}
         lengthLimit={LENGTH_LIMITS.journalText}
-        status={hasDraft && !draftStatus.error ? 'Draft kept' : undefined}
+        status={hasDraft && !form.draftError ? 'Draft kept' : undefined}
+        isUncontrolled
         {...form.getFieldProps('text')}
+        onChange={(text) => form.setText('text', text)}
       />
-      <RatingField
-        label="Mood"
-        ratingLabels={MOOD_LABELS}
-        {...form.getFieldProps('mood')}
-        onChange={setMood}
-      />
+      <RatingField label="Mood" ratingLabels={MOOD_LABELS} {...form.getFieldProps('mood')} />
       {isResumedEdit && <ConfirmButton {...draftDeletion} onDone={navigation.goBack} />}
     </FormPage>
   );

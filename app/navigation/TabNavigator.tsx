@@ -3,14 +3,10 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { InsightsScreen } from '@/app/insights/InsightsScreen';
-import { JournalScreen } from '@/app/journal/JournalScreen';
 import { ErrorBoundary } from '@/app/launch/ErrorBoundary';
-import { OfflineLifeScreen } from '@/app/offline/OfflineLifeScreen';
-import { ProgramScreen } from '@/app/program/ProgramScreen';
-import { TodayScreen } from '@/app/today/TodayScreen';
 
 import type { TabParams } from './routes';
+import { TAB_SCREENS } from './screenLoaders';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -36,11 +32,9 @@ export function TabNavigator(): ReactElement {
       screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tabs.Screen name="Today" getComponent={() => TodayScreen} />
-      <Tabs.Screen name="Program" getComponent={() => ProgramScreen} />
-      <Tabs.Screen name="Journal" getComponent={() => JournalScreen} />
-      <Tabs.Screen name="OfflineLife" getComponent={() => OfflineLifeScreen} />
-      <Tabs.Screen name="Insights" getComponent={() => InsightsScreen} />
+      {Object.entries(TAB_SCREENS).map(([name, loadScreen]) => (
+        <Tabs.Screen key={name} name={name as keyof TabParams} getComponent={loadScreen} />
+      ))}
     </Tabs.Navigator>
   );
 }

@@ -16,8 +16,6 @@ export type TabParams = {
 
 /** An editor without the id of a record creates one. */
 export type StackParams = {
-  Intro: { panelIndex: number };
-  SetUp: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Settings: undefined;
   EditValues: undefined;

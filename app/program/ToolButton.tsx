@@ -4,8 +4,10 @@ import { useStackNavigation } from '@/app/navigation/routes';
 import { useOpenPaidScreen } from '@/app/paywall/useOpenPaidScreen';
 import { Button } from '@/components/common/Button';
 import type { Tool } from '@/domain/content';
-import { PROGRAM_DAY_COUNT } from '@/domain/records/program';
+import { getRatingDay } from '@/domain/ratings';
 import { getWeekOfDay } from '@/domain/reviews';
+
+import { useFinishedTools } from './useFinishedTools';
 
 interface ToolButtonProps {
   tool: Tool;
@@ -16,12 +18,12 @@ interface ToolButtonProps {
 export function ToolButton({ tool, programId, dayNumber }: ToolButtonProps): ReactElement {
   const { navigate } = useStackNavigation();
   const openPaidScreen = useOpenPaidScreen();
-  const ratingDay = dayNumber === 1 ? 1 : PROGRAM_DAY_COUNT;
+  const isFinished = useFinishedTools(programId, dayNumber)[tool];
 
   const buttons: Record<Tool, { label: string; onPress(): void }> = {
     rateValues: {
       label: 'Rate your values',
-      onPress: () => navigate('RateValues', { programId, dayNumber: ratingDay }),
+      onPress: () => navigate('RateValues', { programId, dayNumber: getRatingDay(dayNumber) }),
     },
     listItems: { label: 'List technology', onPress: () => navigate('ListItems') },
     sortItems: { label: 'Sort your list', onPress: () => navigate('SortItems') },
@@ -44,5 +46,5 @@ export function ToolButton({ tool, programId, dayNumber }: ToolButtonProps): Rea
       onPress: () => openPaidScreen('Reintroduce', { programId }),
     },
   };
-  return <Button {...buttons[tool]} />;
+  return <Button icon={isFinished ? 'check' : undefined} {...buttons[tool]} />;
 }

@@ -1,8 +1,7 @@
-import { type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 
 import { FormPage } from '@/app/forms/FormPage';
-import { useDraftAutosave } from '@/app/forms/useDraftAutosave';
-import { useForm } from '@/app/forms/useForm';
+import { useDraftForm } from '@/app/forms/useDraftForm';
 import { RatingField } from '@/components/common/RatingField';
 import { TextField } from '@/components/common/TextField';
 import { MATCH_LABELS } from '@/content/labels';
@@ -22,19 +21,16 @@ interface ReviewFormProps {
 }
 
 export function ReviewForm({ programId, week, ...pageProps }: ReviewFormProps): ReactElement {
-  const form = useForm(() => openReviewDraft(programId, week));
-  const { values, fieldErrors, setField } = form;
-  const draftStatus = useDraftAutosave(values, saveReviewDraft);
-  const setAlignment = useCallback((rating: number) => setField('alignment', rating), [setField]);
+  const form = useDraftForm(() => openReviewDraft(programId, week), saveReviewDraft);
 
   function setAnswer(index: number, text: string): void {
-    const answers: ReviewDraft['answers'] = [...values.answers];
+    const answers: ReviewDraft['answers'] = [...form.getDraft().answers];
     answers[index] = text;
-    setField('answers', answers);
+    form.setText('answers', answers);
   }
 
   return (
-    <FormPage form={form} draftStatus={draftStatus} onSave={saveReview} {...pageProps}>
+    <FormPage form={form} onSave={saveReview} {...pageProps}>
       <WeekSummary programId={programId} week={week} />
       {REVIEW_QUESTIONS.map((question, index) => (
         <TextField
@@ -42,8 +38,9 @@ export function ReviewForm({ programId, week, ...pageProps }: ReviewFormProps): 
           label={question}
           size="paragraph"
           lengthLimit={LENGTH_LIMITS.reviewAnswer}
-          value={values.answers[index] ?? ''}
-          error={fieldErrors[`answers.${index}`]}
+          isUncontrolled
+          value={form.values.answers[index] ?? ''}
+          error={form.fieldErrors[`answers.${index}`]}
           onChange={(text) => setAnswer(index, text)}
         />
       ))}
@@ -51,9 +48,7 @@ export function ReviewForm({ programId, week, ...pageProps }: ReviewFormProps): 
         label={ALIGNMENT_QUESTION}
         name="Match"
         ratingLabels={MATCH_LABELS}
-        value={values.alignment}
-        error={fieldErrors.alignment}
-        onChange={setAlignment}
+        {...form.getFieldProps('alignment')}
       />
     </FormPage>
   );

@@ -20,7 +20,7 @@ function ProgramReviews({ program, isLatest }: ProgramReviewsProps): ReactElemen
   const { navigate } = useStackNavigation();
   const openPaidScreen = useOpenPaidScreen();
   const reviews = useRecords('reviews');
-  const dueWeeks = listDueWeeks(isLatest ? program : undefined, reviews, useToday());
+  const dueWeeks = listDueWeeks(program, reviews, useToday());
 
   function renderWeek(week: number): ReactElement | null {
     const params = { programId: program.id, week };

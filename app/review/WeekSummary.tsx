@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { describeSlips } from '@/app/rules/describeSlips';
 import { ValueTimeCard } from '@/app/values/ValueTimeCard';
@@ -19,11 +19,7 @@ interface WeekSummaryProps {
   week: number;
 }
 
-/** Memoized, so that typing an answer below it does not recompute the totals. */
-export const WeekSummary = memo(function WeekSummary({
-  programId,
-  week,
-}: WeekSummaryProps): ReactElement {
+export function WeekSummary({ programId, week }: WeekSummaryProps): ReactElement {
   const dates = useProgramDates(programId, getWeekDays(week));
   const { entryCount, solitudeMinutes, activityMinutes, valueTotals } = usePeriodTotals(dates);
   const items = useRecords('items');
@@ -52,4 +48,4 @@ export const WeekSummary = memo(function WeekSummary({
       )}
     </>
   );
-});
+}

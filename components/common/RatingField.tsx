@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Rings } from '@/components/art/Rings';
@@ -16,8 +16,7 @@ interface RatingFieldProps extends ControlProps<number | null> {
   ratingLabels: readonly string[];
 }
 
-/** Memoized because it sits beside long text fields, which re-render on every keystroke. */
-export const RatingField = memo(function RatingField({
+export function RatingField({
   label,
   name = label,
   ratingLabels,
@@ -54,7 +53,7 @@ export const RatingField = memo(function RatingField({
       </View>
     </Field>
   );
-});
+}
 
 const styles = StyleSheet.create({
   option: { alignItems: 'center', gap: 2, paddingHorizontal: 2, paddingVertical: GAP },

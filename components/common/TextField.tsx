@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useContext, useRef } from 'react';
+import { type ReactElement, type ReactNode, useContext, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/components/theme';
@@ -20,6 +20,8 @@ interface TextFieldProps
   size?: 'line' | 'sentence' | 'paragraph' | 'page';
   /** In code points. Shown and never enforced: a native `maxLength` truncates pasted text. */
   lengthLimit?: number;
+  /** `value` is then only the initial text, and typing needs no render of the parent. */
+  isUncontrolled?: boolean;
   /** Shown before the counter. */
   status?: string;
   /** Rendered beside the input. */
@@ -34,6 +36,7 @@ export function TextField({
   error,
   size = 'line',
   lengthLimit = Infinity,
+  isUncontrolled = false,
   status,
   accessory,
   onChange,
@@ -44,10 +47,16 @@ export function TextField({
   const styles = useStyles();
   const fieldRef = useRef<View>(null);
   const scrollIntoView = useContext(ScrollIntoViewContext);
-  const length = countCodePoints(value);
+  const [typedText, setTypedText] = useState(value);
+  const length = countCodePoints(isUncontrolled ? typedText : value);
   const isPage = size === 'page';
   const acceptsLineBreaks = isPage || size === 'paragraph';
   const returnKeyBehavior = onSubmit ? 'submit' : 'blurAndSubmit';
+
+  function handleChangeText(text: string): void {
+    setTypedText(text);
+    onChange(text);
+  }
 
   return (
     <View ref={fieldRef} collapsable={false} style={[styles.field, isPage && styles.growing]}>
@@ -55,7 +64,7 @@ export function TextField({
       <View style={[styles.inputRow, isPage && styles.pageRow]}>
         <TextInput
           aria-label={label}
-          value={value}
+          {...(isUncontrolled ? { defaultValue: value } : { value })}
           multiline={size !== 'line'}
           submitBehavior={acceptsLineBreaks ? 'newline' : returnKeyBehavior}
           // React Native Web ignores `submitBehavior`, which overrides this prop on a phone.
@@ -65,7 +74,7 @@ export function TextField({
           placeholderTextColor={palette.secondaryText}
           cursorColor={palette.text}
           style={[styles.input, styles[size], !!error && styles.invalid]}
-          onChangeText={onChange}
+          onChangeText={handleChangeText}
           onFocus={() => scrollIntoView(fieldRef)}
           onSubmitEditing={onSubmit}
           {...inputProps}

@@ -4,7 +4,8 @@
 export function doubleTextSize() {
   for (const element of document.querySelectorAll('[dir="auto"], input')) {
     const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    if (!fontFamily.includes('Oxanium') || element.closest('[role="tablist"], [role="img"]')) continue;
+    if (!fontFamily.includes('Oxanium') || element.closest('[role="tablist"], [role="img"]'))
+      continue;
     element.style.fontSize = `${2 * parseFloat(fontSize)}px`;
     element.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
   }

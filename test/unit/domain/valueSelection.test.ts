@@ -39,7 +39,7 @@ test.each([
   [
     'a sixth value is refused with the limit',
     ['A', 'B', 'C', 'D', 'E'],
-    { values: 'The limit is 5 values. Let one go to make room for another.' },
+    { values: 'The limit is 5 values. Let one go first.' },
   ],
 ])('%s', async (_description, names, expectedErrors) => {
   const addValue = () => addToSelection(names.map(buildCandidate), FAMILY, []);

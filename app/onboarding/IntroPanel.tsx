@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ActionButton } from '@/app/forms/ActionButton';
-import type { ScreenProps } from '@/app/navigation/routes';
+import { useAndroidBack } from '@/app/navigation/useAndroidBack';
 import { Illustration, type IllustrationName } from '@/components/art/Illustration';
 import { Button } from '@/components/common/Button';
 import { Caption, Text } from '@/components/common/Text';
@@ -41,32 +41,28 @@ const PANELS: Panel[] = [
   },
 ];
 
-export function IntroScreen({ navigation, route }: ScreenProps<'Intro'>): ReactElement {
-  const { panelIndex } = route.params;
+export const INTRO_PANEL_COUNT = PANELS.length;
+
+interface IntroPanelProps {
+  panelIndex: number;
+  onBack?(): void;
+  onContinue(): void;
+}
+
+export function IntroPanel({ panelIndex, onBack, onContinue }: IntroPanelProps): ReactElement {
   const panel = requireDefined(PANELS[panelIndex], `the panel at index ${panelIndex}`);
-  const isFirstPanel = panelIndex === 0;
+  useAndroidBack(onBack);
 
-  function handleContinue(): void {
-    if (!navigation.isFocused()) return;
-    if (panelIndex + 1 < PANELS.length) navigation.push('Intro', { panelIndex: panelIndex + 1 });
-    else navigation.navigate('SetUp');
-  }
-
-  const footer = (
-    <BottomBar
-      mainAction={<Button variant="filled" label="Continue" onPress={handleContinue} />}
-      onBack={isFirstPanel ? undefined : navigation.goBack}
-    />
-  );
+  const continueButton = <Button variant="filled" label="Continue" onPress={onContinue} />;
   return (
-    <Page footer={footer}>
+    <Page footer={<BottomBar mainAction={continueButton} onBack={onBack} />}>
       <Heading metadata={`Fallow | ${panelIndex + 1} of ${PANELS.length}`} title={panel.title} />
       <Illustration name={panel.illustration} />
       <Card>
         <Text size="heading">{panel.body}</Text>
         <Caption>{panel.note}</Caption>
       </Card>
-      {isFirstPanel && (
+      {panelIndex === 0 && (
         <ActionButton
           label="Bring in an export"
           icon="download"
