@@ -3,20 +3,22 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './support/fixtures';
 import { openScene, SCENES } from './support/scenes';
 
-async function listSeriousViolations(page, colorScheme) {
-  await page.emulateMedia({ colorScheme });
+async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${colorScheme}, ${id}: ${nodes[0].html}`);
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
 }
 
 for (const scene of SCENES) {
   test(`axe finds no serious fault in ${scene.name}`, async ({ app, page }) => {
     await openScene(app, scene);
 
-    expect(await listSeriousViolations(page, 'light')).toEqual([]);
-    expect(await listSeriousViolations(page, 'dark')).toEqual([]);
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      expect(await listSeriousViolations(page), colorScheme).toEqual([]);
+      await page.screenshot({ path: `test-results/screenshots/${colorScheme}/${scene.name}.png` });
+    }
   });
 }
 
