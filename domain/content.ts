@@ -16,7 +16,7 @@ export const TOOLS = [
   'journal',
   'firstWeek',
   'solitude',
-  'activityLog',
+  'activityHistory',
   'suggestions',
   'logActivity',
   'review',

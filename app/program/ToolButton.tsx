@@ -35,7 +35,7 @@ export function ToolButton({ tool, programId, dayNumber }: ToolButtonProps): Rea
     firstWeek: { label: 'Read week one', onPress: () => navigate('FirstWeek', { programId }) },
     solitude: { label: 'Solitude timer', onPress: () => navigate('Solitude') },
     suggestions: { label: 'Suggestions', onPress: () => navigate('Suggestions') },
-    activityLog: { label: 'See what you did', onPress: () => navigate('ActivityLogs') },
+    activityHistory: { label: 'See what you did', onPress: () => navigate('ActivityLogs') },
     logActivity: { label: 'Log activity', onPress: () => navigate('EditActivityLog', {}) },
     review: {
       label: 'Weekly review',
