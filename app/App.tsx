@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactElement, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -17,6 +17,13 @@ import { useLaunch } from './launch/useLaunch';
 function useAppColorScheme(): ColorScheme {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const appearance = useProfile()?.appearance ?? 'system';
+
+  // Carries the choice over to system views, such as the date picker and the share sheet.
+  useEffect(() => {
+    if (Platform.OS === 'web') return;
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
   return appearance === 'system' ? systemScheme : appearance;
 }
 

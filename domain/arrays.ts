@@ -30,14 +30,6 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
-/** The first item with the highest score. */
-export function findMaxBy<Item>(
-  items: readonly Item[],
-  getScore: (item: Item) => number,
-): Item | undefined {
-  return [...items].sort((first, second) => getScore(second) - getScore(first))[0];
-}
-
 /** The item at `index` modulo the length of `items`. */
 export function getCyclicItem<Item>(items: readonly Item[], index: number): Item | undefined {
   return items[index % items.length];

@@ -21,7 +21,7 @@ const MAX_DAYS_FOR_WEEKLY_BUCKETS = 26 * DAYS_PER_WEEK;
 export type RangePreset = keyof typeof PRESET_DAY_COUNTS;
 export type BucketUnit = 'day' | 'week' | 'month';
 
-export interface SeriesPoint {
+interface SeriesPoint {
   range: DateRange;
   /** Null when `range` has no records. */
   amount: number | null;

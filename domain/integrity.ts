@@ -45,6 +45,13 @@ function collectIds(records: readonly { id: string }[]): Set<string> {
   return new Set(records.map((record) => record.id));
 }
 
+/** Whether any record links the record of `collection` that has `id`. */
+export function isLinked(dataset: Dataset, collection: CollectionName, id: string): boolean {
+  return FOREIGN_KEYS.filter(({ target }) => target === collection).some(({ source, listIds }) =>
+    dataset[source].some((record) => listIds(record).includes(id)),
+  );
+}
+
 /** Always false once text has been quarantined, since that text may hold the target of a link. */
 export function hasDanglingLink(
   dataset: Dataset,

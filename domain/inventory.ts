@@ -48,6 +48,10 @@ export function filterByDecision(items: readonly TechItem[], decision: Decision)
   return excludeArchived(items).filter((item) => item.decision === decision);
 }
 
+export function isSortFinished(items: readonly TechItem[]): boolean {
+  return hasSortedItem(items) && filterByDecision(items, 'undecided').length === 0;
+}
+
 export function listLimitedItems(items: readonly TechItem[]): TechItem[] {
   return LIMITING_DECISIONS.flatMap((decision) => filterByDecision(items, decision));
 }
@@ -56,7 +60,7 @@ function listQuietSteps(item: TechItem): QuietStep[] {
   return item.decision === 'remove' ? REMOVAL_STEPS[item.kind] : ['silence'];
 }
 
-export interface ChecklistEntry {
+interface ChecklistEntry {
   step: QuietStep;
   item: TechItem;
   isDone: boolean;
@@ -72,7 +76,7 @@ export function buildQuietChecklist(items: readonly TechItem[]): ChecklistEntry[
   );
 }
 
-/** The rule, purpose and replacement stay, as the defaults of the next sort. */
-export function resetItemDecision(item: TechItem, updatedAt: Timestamp): TechItem {
-  return { ...item, decision: 'undecided', doneSteps: [], updatedAt };
+export function isChecklistDone(items: readonly TechItem[]): boolean {
+  const entries = buildQuietChecklist(items);
+  return entries.length > 0 && entries.every((entry) => entry.isDone);
 }

@@ -10,6 +10,14 @@ export function getBackdatingDate(now: ClockReading): LocalDate | null {
   return now.time < BACKDATING_DEADLINE ? addDays(now.date, -1) : null;
 }
 
+/** The id of the draft that has never been saved as an entry. */
+export function findNewEntryId(
+  draftIds: readonly string[],
+  journal: readonly JournalEntry[],
+): string | undefined {
+  return draftIds.find((id) => !findById(journal, id));
+}
+
 export function parseJournalDraft(
   draft: JournalDraft,
   journal: readonly JournalEntry[],

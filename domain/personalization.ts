@@ -1,12 +1,13 @@
-import { findById, findMaxBy, getCyclicItem } from './arrays';
+import { findById, getCyclicItem } from './arrays';
 import { requireDefined } from './assertions';
 import type { Task } from './content';
 import type { Dataset } from './dataset';
 import { type DateRange, filterByRange } from './dates';
 import { filterByDecision, listLimitedItems } from './inventory';
 import { excludeArchived } from './names';
+import type { Value } from './records/profile';
 import { formatCount, formatDuration, formatNames } from './text';
-import { listActivityTotals, listValueTotals } from './totals';
+import { listActivityTotals, listValueTotals, type ValueTotal } from './totals';
 import { listCurrentValues } from './values';
 
 const PLACEHOLDER = /\{\w+\}/g;
@@ -37,6 +38,14 @@ function abbreviateNames(items: readonly { name: string }[]): string {
   return formatNames([...items.slice(0, MAX_LISTED_ITEM_COUNT), remainder]);
 }
 
+/** Undefined unless one value has strictly fewer minutes than every other. */
+function findNeglectedValue(totals: readonly ValueTotal[]): Value | undefined {
+  const [lowest, secondLowest] = [...totals].sort(
+    (first, second) => first.minutes - second.minutes,
+  );
+  return lowest && secondLowest && lowest.minutes < secondLowest.minutes ? lowest.value : undefined;
+}
+
 /** Where several records fit a placeholder, `dayNumber` rotates through them. */
 function buildSubstitutions(
   records: PersonalRecords,
@@ -60,10 +69,7 @@ function buildSubstitutions(
     '{values}': formatNames(values),
     '{value}': value?.name,
     '{meaning}': trimFullStop(value?.meaning),
-    '{neglectedValue}':
-      topTotal && values.length > 1
-        ? findMaxBy(currentValueTotals, (total) => -total.minutes)?.value?.name
-        : undefined,
+    '{neglectedValue}': findNeglectedValue(currentValueTotals)?.name,
     '{itemCount}': items.length > 0 ? formatCount(items.length, 'item') : undefined,
     '{removedItems}': abbreviateNames(removedItems),
     '{removedItem}': getCyclicItem(removedItems, dayNumber)?.name,

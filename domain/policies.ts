@@ -6,7 +6,7 @@ export const PRACTICAL_NEED = 'purpose:practical';
 export const NO_PURPOSE = 'purpose:none';
 
 /** A value id, `PRACTICAL_NEED` or `NO_PURPOSE`. */
-export type Purpose = string;
+type Purpose = string;
 
 /** A `UsagePolicy` as a form holds it. A null `purpose` is an unanswered question. */
 export interface PolicyInput {

@@ -14,6 +14,10 @@ export function getStage(dayNumber: number): Stage {
   return dayNumber <= STAGE_DAYS.quiet.lastDay ? 'quiet' : 'reintroduce';
 }
 
+export function getLatestProgram(programs: readonly Program[]): Program | undefined {
+  return programs.at(-1);
+}
+
 export function isProgramRunning(program: Program | undefined): boolean {
   return program?.state === 'active' || program?.state === 'paused';
 }
@@ -65,7 +69,7 @@ export function createProgram(id: string, startDate: LocalDate, today: LocalDate
   return parseInput(ProgramSchema, {
     id,
     startDate,
-    state: startDate === today ? 'active' : 'not_started',
+    state: 'not_started',
     pausedAt: null,
     pausedOn: null,
     pausedDaysTotal: 0,

@@ -30,8 +30,9 @@ export function listProgramDays({
 }: ProgressContext): ProgramDay[] {
   const reachedDay = getProgramDay(program, today) ?? 0;
   const runningDay = getRunningDay(program, today);
+  const programId = program?.state === 'abandoned' ? undefined : program?.id;
   const doneDays = dayProgress
-    .filter((progress) => progress.programId === program?.id && progress.done)
+    .filter((progress) => progress.programId === programId && progress.done)
     .map((progress) => progress.dayNumber);
 
   return listIntegers(1, PROGRAM_DAY_COUNT).map((dayNumber) => {

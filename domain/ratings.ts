@@ -4,7 +4,7 @@ import { PROGRAM_DAY_COUNT, type RatingDay, type ValueRating } from './records/p
 import { ValidationError } from './validation';
 
 /** Keyed by value id. */
-export type RatingsByValue = Partial<Record<string, number>>;
+type RatingsByValue = Partial<Record<string, number>>;
 
 export interface RatingsInput {
   programId: string;
@@ -26,6 +26,10 @@ export function getRatingsByValue(
       .filter((record) => record.programId === programId && record.dayNumber === dayNumber)
       .map(({ valueId, rating }) => [valueId, rating]),
   );
+}
+
+export function areAllRated(values: readonly Value[], ratings: RatingsByValue): boolean {
+  return values.every(({ id }) => ratings[id] !== undefined);
 }
 
 /** Each of `values` needs a rating. The error is keyed by the id of the first that has none. */

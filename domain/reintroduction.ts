@@ -1,6 +1,6 @@
 import { findById } from './arrays';
 import { createCompositeId, type Dataset } from './dataset';
-import { type DateRange, filterByRange } from './dates';
+import { type DateRange, filterByRange, type Timestamp } from './dates';
 import { excludeArchived } from './names';
 import { pickPolicy } from './policies';
 import type { ItemDecision, Slip, TechItem, UsagePolicy } from './records/inventory';
@@ -25,6 +25,28 @@ export function getItemDecision(
       second: null,
     }
   );
+}
+
+/**
+ * The records to write when the latest program starts. The program before it keeps its decisions,
+ * and each item is unsorted again, with its rule, purpose and replacement as the defaults.
+ */
+export function resetInventory(
+  { programs, items, itemDecisions }: Pick<Dataset, 'programs' | 'items' | 'itemDecisions'>,
+  updatedAt: Timestamp,
+): Pick<Dataset, 'items' | 'itemDecisions'> {
+  const previousId = programs.at(-2)?.id;
+  if (!previousId) return { items: [], itemDecisions: [] };
+  const sortedItems = items.filter((item) => item.decision !== 'undecided');
+  return {
+    itemDecisions: sortedItems.map((item) => getItemDecision(itemDecisions, previousId, item)),
+    items: sortedItems.map((item) => ({
+      ...item,
+      decision: 'undecided',
+      doneSteps: [],
+      updatedAt,
+    })),
+  };
 }
 
 /** The last decision on an item that any program has recorded. */
@@ -53,7 +75,7 @@ export function groupByOutcome(
   return groups;
 }
 
-export interface ItemHistory {
+interface ItemHistory {
   replacement: ActivityTotal | undefined;
   slips: Slip[];
 }

@@ -12,7 +12,7 @@ export function sumMinutesOnDate(sessions: readonly SolitudeSession[], date: Loc
   return sumMinutes(sessions.filter((session) => session.date === date));
 }
 
-export interface DailyLimitViolation {
+interface DailyLimitViolation {
   remainingMinutes: number;
   message: string;
 }
@@ -47,6 +47,20 @@ export function createTimerSession(timer: SolitudeTimer, now: Timestamp): Solitu
   return { id: timer.id, date: timer.date, minutes, source: 'timer', note: '' };
 }
 
-export function hasTimerExpired(timer: SolitudeTimer, now: Timestamp): boolean {
-  return createTimerSession(timer, now).minutes === MAX_SESSION_MINUTES;
+/** A timer also stops by itself at `MAX_SESSION_MINUTES`. */
+export function hasTimerStopped(timer: SolitudeTimer, now: Timestamp): boolean {
+  return timer.stoppedAt !== null || createTimerSession(timer, now).minutes === MAX_SESSION_MINUTES;
+}
+
+export type TimerStatus = 'saved' | 'too_short' | 'needs_confirmation';
+
+/** What becomes of the timer's `session` when the participant stops it. */
+export function getStopStatus(
+  sessions: readonly SolitudeSession[],
+  session: SolitudeSession,
+): TimerStatus {
+  if (session.minutes === 0) return 'too_short';
+  const isAtLimit =
+    session.minutes === MAX_SESSION_MINUTES || findDailyLimitViolation(sessions, session);
+  return isAtLimit ? 'needs_confirmation' : 'saved';
 }

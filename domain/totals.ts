@@ -13,7 +13,7 @@ export interface ActivityTotal extends Timed {
   activity: OfflineActivity;
 }
 
-export interface CategoryTotal extends Timed {
+interface CategoryTotal extends Timed {
   category: Category;
 }
 

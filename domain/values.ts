@@ -58,7 +58,7 @@ export function validateValueCount(valueCount: number): void {
   if (valueCount < 1) throw new ValidationError({ values: 'Choose at least one value.' });
   if (valueCount > MAX_VALUE_COUNT) {
     throw new ValidationError({
-      values: `The limit is ${MAX_VALUE_COUNT} values. Let one go to make room for another.`,
+      values: `The limit is ${MAX_VALUE_COUNT} values. Let one go first.`,
     });
   }
 }

@@ -2,7 +2,7 @@ import { listIntegers } from './arrays';
 import { type Quote, selectQuote } from './content';
 import type { Dataset } from './dataset';
 import { addDays, type LocalDate } from './dates';
-import { getRunningDay } from './program';
+import { getLatestProgram, getRunningDay } from './program';
 
 /** How many days the widgets stay correct while the app stays closed. */
 const SNAPSHOT_COUNT = 90;
@@ -29,7 +29,7 @@ export function buildWidgetContent(
   const snapshots = listIntegers(0, SNAPSHOT_COUNT - 1).map((dayOffset) => {
     const dateKey = addDays(today, dayOffset);
     const { text, attribution } = selectQuote(quotes, dateKey);
-    const dayNumber = getRunningDay(programs.at(-1), dateKey);
+    const dayNumber = getRunningDay(getLatestProgram(programs), dateKey);
     return { quoteText: text, attribution, dayNumber, dateKey };
   });
   return { status: 'unlocked', snapshots };

@@ -2,5 +2,5 @@ import type { WidgetContent } from '@/domain/widgets';
 
 export interface Widgets {
   /** Replaces all earlier content and redraws every widget. */
-  publish(content: WidgetContent): Promise<void>;
+  publishContent(content: WidgetContent): Promise<void>;
 }

@@ -30,7 +30,7 @@ export class Database {
   }
 
   /** Inserts `records`, or replaces the stored records that have their ids. */
-  async put<Name extends CollectionName>(
+  async putRecords<Name extends CollectionName>(
     collection: Name,
     ...records: RecordTypes[Name][]
   ): Promise<void> {
@@ -55,7 +55,7 @@ export class Database {
   }
 
   /** Does nothing when no record has `id`. */
-  async remove(collection: CollectionName, id: string): Promise<void> {
+  async removeRecord(collection: CollectionName, id: string): Promise<void> {
     const page = this.findPage(collection, id);
     if (!page) return;
     const remainingRecords = page.records.filter((record) => record.id !== id);

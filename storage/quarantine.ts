@@ -34,7 +34,7 @@ export async function quarantineCorruptPages(
   if (!canQuarantine(loadResult)) throw new Error('Expected every problem to be a corrupt page');
   const { database, problems } = loadResult;
   for (const copy of listUnparsedTexts(loadResult, createId)) {
-    // `put` could reuse a quarantine page that is itself corrupt and has not been copied yet.
+    // `putRecords` could reuse a quarantine page that is itself corrupt and has not been copied yet.
     await database.writePage(database.appendPage('quarantine'), [copy]);
   }
   for (const { page } of problems) {

@@ -22,6 +22,8 @@ export interface ActivityInput extends Omit<OfflineActivity, 'category' | 'archi
 
 export interface ActivityLogInput extends TimeLogInput {
   activityId: string | null;
+  /** If set, the activity is linked to this value. */
+  valueLink?: string | null;
 }
 
 export function useActivities(): OfflineActivity[] {
@@ -36,7 +38,10 @@ export function useActivityRecords(): Pick<Dataset, 'activities' | 'activityLogs
 export function saveActivity(input: ActivityInput): Promise<void> {
   return runMutation(async (database) => {
     const activity = parseInput(OfflineActivitySchema, { ...input, archived: false });
-    await database.put('activities', resolveNameConflict(database.dataset.activities, activity));
+    await database.putRecords(
+      'activities',
+      resolveNameConflict(database.dataset.activities, activity),
+    );
   });
 }
 
@@ -52,7 +57,7 @@ export function addActivityByName(name: string): Promise<OfflineActivity> {
       fromSuggestion: suggestion !== undefined,
     };
     const activity = parseInput(OfflineActivitySchema, { ...fields, archived: false });
-    await database.put('activities', activity);
+    await database.putRecords('activities', activity);
     return activity;
   });
 }
@@ -63,12 +68,12 @@ export function deleteActivity(id: string): Promise<void> {
     const unlinkedItems = items
       .filter((item) => item.replacement?.activityId === id)
       .map((item) => ({ ...item, replacement: null, updatedAt: now.timestamp }));
-    await database.put('items', ...unlinkedItems);
+    await database.putRecords('items', ...unlinkedItems);
 
     if (hasLogs(activityLogs, id)) {
-      await database.put('activities', { ...getById(activities, id), archived: true });
+      await database.putRecords('activities', { ...getById(activities, id), archived: true });
     } else {
-      await database.remove('activities', id);
+      await database.removeRecord('activities', id);
     }
   });
 }
@@ -77,10 +82,14 @@ export function saveActivityLog(input: ActivityLogInput): Promise<void> {
   return runMutation(async (database, now) => {
     const log = parseInput(ActivityLogSchema, { ...input, minutes: parseMinutes(input.minutes) });
     validateRecordDate(log, database.dataset.activityLogs, now.date);
-    await database.put('activityLogs', log);
+    if (input.valueLink) {
+      const activity = getById(database.dataset.activities, log.activityId);
+      await database.putRecords('activities', { ...activity, valueLink: input.valueLink });
+    }
+    await database.putRecords('activityLogs', log);
   });
 }
 
 export function deleteActivityLog(id: string): Promise<void> {
-  return runMutation((database) => database.remove('activityLogs', id));
+  return runMutation((database) => database.removeRecord('activityLogs', id));
 }

@@ -1,8 +1,10 @@
 import { findById, getById } from '@/domain/arrays';
+import { isLinked } from '@/domain/integrity';
 import { createItem } from '@/domain/inventory';
 import { excludeArchived, resolveNameConflict } from '@/domain/names';
 import { parsePolicyInput, parseSortInput, type PolicyInput } from '@/domain/policies';
 import {
+  type ItemKind,
   type QuietStep,
   ReplacementSchema,
   type TechItem,
@@ -38,7 +40,7 @@ export function saveItem(input: ItemInput): Promise<void> {
       archived: false,
       updatedAt: now.timestamp,
     });
-    await database.put('items', resolveNameConflict(items, item));
+    await database.putRecords('items', resolveNameConflict(items, item));
   });
 }
 
@@ -49,12 +51,12 @@ export function addItem({ name, kind }: Pick<TechItem, 'name' | 'kind'>): Promis
 function updateItem(id: string, getChanges: (item: TechItem) => Partial<TechItem>): Promise<void> {
   return runMutation(async (database, now) => {
     const item = getById(database.dataset.items, id);
-    await database.put('items', { ...item, ...getChanges(item), updatedAt: now.timestamp });
+    await database.putRecords('items', { ...item, ...getChanges(item), updatedAt: now.timestamp });
   });
 }
 
-export function sortItem(id: string, input: PolicyInput): Promise<void> {
-  return updateItem(id, () => parseSortInput(input));
+export function sortItem(id: string, input: PolicyInput & { kind?: ItemKind }): Promise<void> {
+  return updateItem(id, (item) => ({ ...parseSortInput(input), kind: input.kind ?? item.kind }));
 }
 
 export function setQuietStepDone(id: string, step: QuietStep, isDone: boolean): Promise<void> {
@@ -69,8 +71,8 @@ export function saveReplacement(itemId: string, input: ReplacementInput): Promis
     const replacement = parseInput(ReplacementSchema, input);
     const item = getById(database.dataset.items, itemId);
     const activity = getById(database.dataset.activities, replacement.activityId);
-    await database.put('activities', { ...activity, valueLink: input.valueLink });
-    await database.put('items', { ...item, replacement, updatedAt: now.timestamp });
+    await database.putRecords('activities', { ...activity, valueLink: input.valueLink });
+    await database.putRecords('items', { ...item, replacement, updatedAt: now.timestamp });
   });
 }
 
@@ -78,15 +80,14 @@ export function clearReplacement(itemId: string): Promise<void> {
   return updateItem(itemId, () => ({ replacement: null }));
 }
 
-/** An item that slips or past decisions refer to is reduced to its name and archived instead. */
+/** An item that slips or past decisions link is reduced to its name and archived instead. */
 export function deleteItem(id: string): Promise<void> {
   return runMutation(async (database, now) => {
-    const { items, slips, itemDecisions } = database.dataset;
-    if ([...slips, ...itemDecisions].some(({ itemId }) => itemId === id)) {
-      const blankItem = createItem(getById(items, id), now.timestamp);
-      await database.put('items', { ...blankItem, archived: true });
+    if (isLinked(database.dataset, 'items', id)) {
+      const blankItem = createItem(getById(database.dataset.items, id), now.timestamp);
+      await database.putRecords('items', { ...blankItem, archived: true });
     } else {
-      await database.remove('items', id);
+      await database.removeRecord('items', id);
     }
   });
 }

@@ -3,7 +3,8 @@ import { findById, getById } from '@/domain/arrays';
 import { type Prompt, selectPrompt } from '@/domain/content';
 import type { LocalDate } from '@/domain/dates';
 import { hasVisibleText } from '@/domain/fields';
-import { parseJournalDraft } from '@/domain/journal';
+import { findNewEntryId, parseJournalDraft } from '@/domain/journal';
+import { getLatestProgram } from '@/domain/program';
 import { getDayOnDate } from '@/domain/programDates';
 import { type JournalDraft, JournalDraftSchema } from '@/domain/records/journal';
 import type { Program } from '@/domain/records/program';
@@ -24,8 +25,7 @@ export function getPromptOnDate(
 }
 
 export function useHasNewEntryDraft(): boolean {
-  const journal = useRecords('journal');
-  return useRecordIds('journalDrafts').some((id) => !findById(journal, id));
+  return findNewEntryId(useRecordIds('journalDrafts'), useRecords('journal')) !== undefined;
 }
 
 /** Resumes a stored draft if there is one. Without `entryId`, the draft is for a new entry. */
@@ -34,10 +34,11 @@ export function openJournalDraft(entryId: string | undefined): JournalDraft {
   const drafts = getRecords('journalDrafts');
   if (entryId) return findById(drafts, entryId) ?? getById(journal, entryId);
 
-  const storedDraft = drafts.find(({ id }) => !findById(journal, id));
+  const draftIds = drafts.map(({ id }) => id);
+  const storedDraft = findById(drafts, findNewEntryId(draftIds, journal));
   if (storedDraft) return storedDraft;
   const { date } = readClock();
-  const prompt = getPromptOnDate(getRecords('programs').at(-1), date, date);
+  const prompt = getPromptOnDate(getLatestProgram(getRecords('programs')), date, date);
   return { id: createId(), date, promptId: prompt.id, text: '', mood: null };
 }
 
@@ -45,26 +46,26 @@ export function openJournalDraft(entryId: string | undefined): JournalDraft {
 export function saveJournalDraft(draft: JournalDraft): Promise<void> {
   return runDraftMutation(draft.id, (database) =>
     hasVisibleText(draft.text)
-      ? database.put('journalDrafts', parseInput(JournalDraftSchema, draft))
-      : database.remove('journalDrafts', draft.id),
+      ? database.putRecords('journalDrafts', parseInput(JournalDraftSchema, draft))
+      : database.removeRecord('journalDrafts', draft.id),
   );
 }
 
 export function deleteJournalDraft(id: string): Promise<void> {
-  return runMutation((database) => database.remove('journalDrafts', id));
+  return runMutation((database) => database.removeRecord('journalDrafts', id));
 }
 
 export function saveJournalEntry(draft: JournalDraft): Promise<void> {
   return runMutation(async (database, now) => {
-    await database.put('journal', parseJournalDraft(draft, database.dataset.journal, now));
-    await database.remove('journalDrafts', draft.id);
+    await database.putRecords('journal', parseJournalDraft(draft, database.dataset.journal, now));
+    await database.removeRecord('journalDrafts', draft.id);
   });
 }
 
 export function deleteJournalEntry(id: string): Promise<void> {
   return runMutation(async (database) => {
     // In the other order, an interruption would leave the deleted text behind as a draft.
-    await database.remove('journalDrafts', id);
-    await database.remove('journal', id);
+    await database.removeRecord('journalDrafts', id);
+    await database.removeRecord('journal', id);
   });
 }

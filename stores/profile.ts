@@ -38,8 +38,12 @@ export function saveValues(input: ValuesInput): Promise<void> {
   return runMutation(async (database, now) => {
     const { values, intention } = parseValuesInput(input, database.dataset.values);
     const profile = database.dataset.profile[0] ?? createProfile(createId(), now.timestamp);
-    await database.put('values', ...values);
-    await database.put('profile', { ...profile, values: values.map(({ id }) => id), intention });
+    await database.putRecords('values', ...values);
+    await database.putRecords('profile', {
+      ...profile,
+      values: values.map(({ id }) => id),
+      intention,
+    });
   });
 }
 
@@ -48,6 +52,6 @@ export function updateProfile(
 ): Promise<void> {
   return runMutation(async (database) => {
     const profile = requireDefined(database.dataset.profile[0], 'the profile');
-    await database.put('profile', { ...profile, ...changes });
+    await database.putRecords('profile', { ...profile, ...changes });
   });
 }

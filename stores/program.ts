@@ -1,18 +1,19 @@
 import { getById } from '@/domain/arrays';
 import type { ClockReading, DateRange, LocalDate } from '@/domain/dates';
-import { resetItemDecision } from '@/domain/inventory';
+import { isLinked } from '@/domain/integrity';
 import {
   applyElapsedTime,
   applyPause,
   applyReset,
   applyResume,
   createProgram,
+  getLatestProgram,
   getProgramState,
   isProgramRunning,
 } from '@/domain/program';
 import { type DayRange, getProgramDates } from '@/domain/programDates';
 import type { Program } from '@/domain/records/program';
-import { getItemDecision } from '@/domain/reintroduction';
+import { resetInventory } from '@/domain/reintroduction';
 import { ValidationError } from '@/domain/validation';
 import type { Database } from '@/storage/Database';
 
@@ -25,7 +26,7 @@ type Transition = (program: Program, now: ClockReading) => Program;
 
 /** The latest program, in the state that it has today even if that is not stored yet. */
 export function useProgram(): Program | undefined {
-  const program = useRecords('programs').at(-1);
+  const program = getLatestProgram(useRecords('programs'));
   const today = useToday();
   return program && { ...program, state: getProgramState(program, today) };
 }
@@ -40,10 +41,18 @@ async function saveTransition(
   now: ClockReading,
   transition: Transition = (program) => program,
 ): Promise<Program | undefined> {
-  const storedProgram = database.dataset.programs.at(-1);
+  const storedProgram = getLatestProgram(database.dataset.programs);
   if (!storedProgram) return undefined;
   const program = transition(applyElapsedTime(storedProgram, now), now);
-  if (program !== storedProgram) await database.put('programs', program);
+  if (program === storedProgram) return program;
+
+  // The program is written last, so an interrupted start is completed by the next sync.
+  if (storedProgram.state === 'not_started') {
+    const { itemDecisions, items } = resetInventory(database.dataset, now.timestamp);
+    await database.putRecords('itemDecisions', ...itemDecisions);
+    await database.putRecords('items', ...items);
+  }
+  await database.putRecords('programs', program);
   return program;
 }
 
@@ -64,31 +73,28 @@ export function resumeProgram(): Promise<void> {
   return runTransition(applyResume);
 }
 
+/** A program that has not started is removed instead, which brings back the one before it. */
 export function resetProgram(): Promise<void> {
-  return runTransition(applyReset);
+  return runMutation(async (database, now) => {
+    const program = await saveTransition(database, now);
+    if (!program) return;
+    if (program.state === 'not_started' && !isLinked(database.dataset, 'programs', program.id)) {
+      await database.removeRecord('programs', program.id);
+    } else {
+      await database.putRecords('programs', applyReset(program));
+    }
+  });
 }
 
-/** Moves the start of a scheduled program, or begins a new one. */
+/** Moves the start of a scheduled program, or schedules a new one. */
 export function beginProgram(startDate: LocalDate): Promise<void> {
   return runMutation(async (database, now) => {
-    const previous = await saveTransition(database, now);
-    if (isProgramRunning(previous)) {
+    const latestProgram = await saveTransition(database, now);
+    if (isProgramRunning(latestProgram)) {
       throw new ValidationError({ startDate: 'Your reset has already started.' });
     }
-    if (!previous || previous.state === 'not_started') {
-      const id = previous?.id ?? createId();
-      await database.put('programs', createProgram(id, startDate, now.date));
-      return;
-    }
-
-    // The previous program keeps its decisions, and the inventory is sorted again.
-    const program = createProgram(createId(), startDate, now.date);
-    const { items, itemDecisions } = database.dataset;
-    const sortedItems = items.filter((item) => item.decision !== 'undecided');
-    const decisions = sortedItems.map((item) => getItemDecision(itemDecisions, previous.id, item));
-    const unsortedItems = sortedItems.map((item) => resetItemDecision(item, now.timestamp));
-    await database.put('itemDecisions', ...decisions);
-    await database.put('programs', program);
-    await database.put('items', ...unsortedItems);
+    const id = latestProgram?.state === 'not_started' ? latestProgram.id : createId();
+    await database.putRecords('programs', createProgram(id, startDate, now.date));
+    await saveTransition(database, now);
   });
 }

@@ -21,7 +21,7 @@ export function useProgramDays(): ProgramDay[] {
 
 export function setTaskDone(programId: string, task: Task, done: boolean): Promise<void> {
   return runMutation((database, now) =>
-    database.put('dayProgress', {
+    database.putRecords('dayProgress', {
       id: createCompositeId(programId, task.dayNumber),
       programId,
       dayNumber: task.dayNumber,
@@ -35,6 +35,9 @@ export function setTaskDone(programId: string, task: Task, done: boolean): Promi
 
 export function saveValueRatings(input: RatingsInput): Promise<void> {
   return runMutation((database) =>
-    database.put('valueRatings', ...parseRatingsInput(input, listCurrentValues(database.dataset))),
+    database.putRecords(
+      'valueRatings',
+      ...parseRatingsInput(input, listCurrentValues(database.dataset)),
+    ),
   );
 }

@@ -20,7 +20,8 @@ export function saveMissedAnswer({
   return runMutation(async (database) => {
     const { items, itemDecisions } = database.dataset;
     const decision = getItemDecision(itemDecisions, programId, getById(items, itemId));
-    if (missed !== decision.missed) await database.put('itemDecisions', { ...decision, missed });
+    if (missed !== decision.missed)
+      await database.putRecords('itemDecisions', { ...decision, missed });
   });
 }
 
@@ -29,7 +30,7 @@ export function saveReintroduction(input: ReintroductionInput): Promise<void> {
     const second = parseReintroductionInput(input);
     const item = getById(database.dataset.items, input.itemId);
     const decision = getItemDecision(database.dataset.itemDecisions, input.programId, item);
-    await database.put('itemDecisions', { ...decision, missed: input.missed, second });
-    await database.put('items', { ...item, ...second, updatedAt: now.timestamp });
+    await database.putRecords('itemDecisions', { ...decision, missed: input.missed, second });
+    await database.putRecords('items', { ...item, ...second, updatedAt: now.timestamp });
   });
 }

@@ -14,14 +14,18 @@ export function openReviewDraft(programId: string, week: number): ReviewDraft {
 
 export function saveReviewDraft(draft: ReviewDraft): Promise<void> {
   return runDraftMutation(draft.id, (database) =>
-    database.put('reviewDrafts', parseInput(ReviewDraftSchema, draft)),
+    database.putRecords('reviewDrafts', parseInput(ReviewDraftSchema, draft)),
   );
+}
+
+export function deleteReviewDraft(id: string): Promise<void> {
+  return runMutation((database) => database.removeRecord('reviewDrafts', id));
 }
 
 export function saveReview(draft: ReviewDraft): Promise<void> {
   return runMutation(async (database, now) => {
     const review = parseInput(WeeklyReviewSchema, { ...draft, completedAt: now.timestamp });
-    await database.put('reviews', review);
-    await database.remove('reviewDrafts', draft.id);
+    await database.putRecords('reviews', review);
+    await database.removeRecord('reviewDrafts', draft.id);
   });
 }

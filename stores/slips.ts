@@ -13,10 +13,10 @@ export function saveSlip(input: SlipInput): Promise<void> {
   return runMutation(async (database, now) => {
     const slip = parseInput(SlipSchema, input);
     validateRecordDate(slip, database.dataset.slips, now.date);
-    await database.put('slips', slip);
+    await database.putRecords('slips', slip);
   });
 }
 
 export function deleteSlip(id: string): Promise<void> {
-  return runMutation((database) => database.remove('slips', id));
+  return runMutation((database) => database.removeRecord('slips', id));
 }

@@ -11,6 +11,8 @@ const enqueueTask = createTaskQueue();
 export function syncWidgets(): Promise<void> {
   return enqueueTask(() => {
     const records = { profile: getRecords('profile'), programs: getRecords('programs') };
-    return getServices().widgets.publish(buildWidgetContent(records, QUOTES, readClock().date));
+    return getServices().widgets.publishContent(
+      buildWidgetContent(records, QUOTES, readClock().date),
+    );
   });
 }

@@ -18,10 +18,10 @@ export function ActionButton({
   failureMessage,
   ...buttonProps
 }: ActionButtonProps): ReactElement {
-  const { run, failure, fieldErrors } = useAction(failureMessage);
+  const { runTask, failure, fieldErrors } = useAction(failureMessage);
   return (
     <View style={styles.container}>
-      <Button {...buttonProps} onPress={() => run(action)} />
+      <Button {...buttonProps} onPress={() => runTask(action)} />
       <ErrorNotice message={failure ?? Object.values(fieldErrors)[0]} />
     </View>
   );

@@ -16,8 +16,8 @@ export interface Confirmation {
 }
 
 interface ConfirmButtonProps extends Confirmation {
-  /** Shows a trash icon instead of `label`. */
-  isIconOnly?: boolean;
+  /** `icon` shows a trash icon instead of `label`. */
+  appearance?: 'destructive' | 'outlined' | 'icon';
   onDone?(): void;
 }
 
@@ -27,7 +27,7 @@ export function ConfirmButton({
   question,
   consequence,
   confirmLabel = 'Delete',
-  isIconOnly = false,
+  appearance = 'destructive',
   action,
   onDone,
 }: ConfirmButtonProps): ReactElement {
@@ -41,10 +41,10 @@ export function ConfirmButton({
 
   return (
     <>
-      {isIconOnly ? (
+      {appearance === 'icon' ? (
         <IconButton label={label} icon="trash-2" onPress={() => setIsOpen(true)} />
       ) : (
-        <Button variant="destructive" label={label} onPress={() => setIsOpen(true)} />
+        <Button variant={appearance} label={label} onPress={() => setIsOpen(true)} />
       )}
       {isOpen && (
         <Sheet title={question} onClose={() => setIsOpen(false)}>

@@ -37,7 +37,7 @@ export function FormPage<Values>({
 
   function handleSave(): void {
     const values = draftForm?.getDraft() ?? form.values;
-    if (!isClosing) form.run(() => onSave(values).then(onSaved ?? closeScreen));
+    if (!isClosing) form.runTask(() => onSave(values).then(onSaved ?? closeScreen));
   }
 
   return (
@@ -46,7 +46,9 @@ export function FormPage<Values>({
       title={title}
       error={form.failure ?? draftForm?.draftError}
       mainAction={<Button variant="filled" label="Save" onPress={handleSave} />}
-      secondaryAction={deletion && <ConfirmButton isIconOnly {...deletion} onDone={closeScreen} />}
+      secondaryAction={
+        deletion && <ConfirmButton appearance="icon" {...deletion} onDone={closeScreen} />
+      }
     >
       {children}
       <DiscardGuard isDirty={isDirty && !isClosing} />

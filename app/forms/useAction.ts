@@ -11,7 +11,7 @@ export interface Action {
   /** Set when the last task rejected with anything but a `ValidationError`. */
   failure: string | undefined;
   /** Ignored while a task with the same `key` is running, so a double tap runs once. */
-  run(task: () => Promise<unknown>, key?: string): void;
+  runTask(task: () => Promise<unknown>, key?: string): void;
   /** Clears the error of `field` and of any path below it. */
   clearFieldError(field: string): void;
 }
@@ -23,7 +23,7 @@ export function useAction(failureMessage = DEFAULT_FAILURE_MESSAGE): Action {
   const [fieldErrors, setFieldErrors] = useState<FieldErrors>({});
   const [failure, setFailure] = useState<string>();
 
-  async function run(task: () => Promise<unknown>, key = ''): Promise<void> {
+  async function runTask(task: () => Promise<unknown>, key = ''): Promise<void> {
     const runningKeys = runningKeysRef.current;
     if (runningKeys.has(key)) return;
     runningKeys.add(key);
@@ -47,5 +47,5 @@ export function useAction(failureMessage = DEFAULT_FAILURE_MESSAGE): Action {
     if (otherErrors.length < errors.length) setFieldErrors(Object.fromEntries(otherErrors));
   }
 
-  return { isRunning, fieldErrors, failure, run, clearFieldError };
+  return { isRunning, fieldErrors, failure, runTask, clearFieldError };
 }

@@ -12,16 +12,18 @@ export type FieldProps<Value> = Omit<ControlProps<Value>, 'label' | 'onChange'> 
 export interface Form<Values> extends Action {
   values: Values;
   isDirty: boolean;
+  /** Starts again from a new call of `getInitialValues`. */
+  resetValues(): void;
   setField<Name extends keyof Values & string>(name: Name, value: Values[Name]): void;
   getFieldProps<Name extends keyof Values & string>(name: Name): FieldProps<Values[Name]>;
 }
 
-/** Holds a form's values. The rules live in the store action that `run` is given. */
+/** Holds a form's values. The rules live in the store action that `runTask` is given. */
 export function useForm<Values extends object>(
   getInitialValues: () => Values,
   onFieldChange?: (name: string, value: unknown) => void,
 ): Form<Values> {
-  const [initialValues] = useState(getInitialValues);
+  const [initialValues, setInitialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
   const action = useAction();
 
@@ -31,10 +33,17 @@ export function useForm<Values extends object>(
     onFieldChange?.(name, value);
   }
 
+  function resetValues(): void {
+    const nextValues = getInitialValues();
+    setInitialValues(nextValues);
+    setValues(nextValues);
+  }
+
   return {
     ...action,
     values,
     isDirty: !shallow(values, initialValues),
+    resetValues,
     setField,
     getFieldProps: (name) => ({
       value: values[name],

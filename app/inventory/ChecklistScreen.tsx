@@ -24,7 +24,7 @@ const STEP_LABELS: Record<QuietStep, string> = {
 
 export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): ReactElement {
   const entries = buildQuietChecklist(useItems());
-  const { run, failure } = useAction();
+  const { runTask, failure } = useAction();
   if (entries.length === 0) return <NoLimitedItemsPage title={TITLE} />;
 
   const doneCount = entries.filter((entry) => entry.isDone).length;
@@ -49,7 +49,9 @@ export function ChecklistScreen({ navigation }: ScreenProps<'Checklist'>): React
             key={label}
             label={label}
             value={isDone}
-            onChange={(isChecked) => run(() => setQuietStepDone(item.id, step, isChecked), label)}
+            onChange={(isChecked) =>
+              runTask(() => setQuietStepDone(item.id, step, isChecked), label)
+            }
           />
         );
       })}

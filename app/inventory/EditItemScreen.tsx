@@ -6,19 +6,16 @@ import { useInitialRecord } from '@/app/forms/useInitialRecord';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/common/Button';
 import { Spacer } from '@/components/common/layout';
-import { createOptions, RadioGroup } from '@/components/common/RadioGroup';
 import { TextField } from '@/components/common/TextField';
 import { Card } from '@/components/ui/Card';
-import { KIND_LABELS } from '@/content/labels';
 import { LENGTH_LIMITS } from '@/domain/fields';
 import { LIMITING_DECISIONS } from '@/domain/inventory';
 import { createPolicyInput, UNDECIDED_POLICY } from '@/domain/policies';
 import { deleteItem, type ItemInput, saveItem } from '@/stores/inventory';
 import { createId } from '@/stores/services';
 
+import { KindChoice } from './KindChoice';
 import { PolicyFields } from './PolicyFields';
-
-const KIND_OPTIONS = createOptions(KIND_LABELS);
 
 export function EditItemScreen({ navigation, route }: ScreenProps<'EditItem'>): ReactElement {
   const item = useInitialRecord('items', route.params.itemId);
@@ -46,12 +43,7 @@ export function EditItemScreen({ navigation, route }: ScreenProps<'EditItem'>): 
       <Spacer />
       <Card>
         <TextField label="Name" lengthLimit={LENGTH_LIMITS.name} {...form.getFieldProps('name')} />
-        <RadioGroup
-          label="Kind"
-          options={KIND_OPTIONS}
-          columnCount={3}
-          {...form.getFieldProps('kind')}
-        />
+        <KindChoice {...form.getFieldProps('kind')} />
       </Card>
       <PolicyFields form={form} />
       {item && LIMITING_DECISIONS.includes(form.values.decision) && (

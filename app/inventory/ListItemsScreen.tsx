@@ -57,15 +57,17 @@ export function ListItemsScreen({ navigation }: ScreenProps<'ListItems'>): React
       metadata={`Inventory | ${items.length} listed`}
       title="What do you use?"
       error={form.failure}
-      mainAction={<Button variant="filled" label="Done" onPress={() => form.run(finishListing)} />}
+      mainAction={
+        <Button variant="filled" label="Done" onPress={() => form.runTask(finishListing)} />
+      }
     >
       <TextField
         label="Type a name, or tap below"
         lengthLimit={LENGTH_LIMITS.name}
         accessory={
-          <Button isCompact label="Add" onPress={() => form.run(addTypedItem, typedName)} />
+          <Button isCompact label="Add" onPress={() => form.runTask(addTypedItem, typedName)} />
         }
-        onSubmit={() => form.run(addTypedItem, typedName)}
+        onSubmit={() => form.runTask(addTypedItem, typedName)}
         {...form.getFieldProps('name')}
       />
       {groups
@@ -79,7 +81,7 @@ export function ListItemsScreen({ navigation }: ScreenProps<'ListItems'>): React
                   role="checkbox"
                   label={choice.name}
                   isChecked={findByName(items, choice.name) !== undefined}
-                  onPress={() => form.run(() => toggleItem(choice), choice.name)}
+                  onPress={() => form.runTask(() => toggleItem(choice), choice.name)}
                 />
               ))}
             </WrapRow>

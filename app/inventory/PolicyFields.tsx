@@ -20,7 +20,7 @@ const DECISION_OPTIONS = createOptions(DECISION_LABELS).filter(
 const DECISION_HINTS = {
   undecided: 'What would go wrong in a month without it?',
   keep: 'An essential. You use it as you do now.',
-  remove: 'You go without it, and decide again from day 28.',
+  remove: 'You go without it, until you choose to bring it back.',
 };
 
 export function PolicyFields({ form }: { form: Form<PolicyInput> }): ReactElement {

@@ -1,40 +1,39 @@
 import type { ReactElement } from 'react';
 
-import { DiscardGuard } from '@/app/forms/DiscardGuard';
 import { useForm } from '@/app/forms/useForm';
-import { StackPage } from '@/app/navigation/StackPage';
-import { Button } from '@/components/common/Button';
 import { Spacer } from '@/components/common/layout';
 import { Text } from '@/components/common/Text';
+import { COMMON_ITEMS } from '@/content';
+import { findByName } from '@/domain/names';
 import { createPolicyInput } from '@/domain/policies';
 import { findLatestPolicy } from '@/domain/reintroduction';
 import { joinMetadata } from '@/domain/text';
 import { sortItem } from '@/stores/inventory';
 import { useRecords } from '@/stores/records';
 
+import { ItemStepPage } from './ItemStepPage';
+import { KindChoice } from './KindChoice';
 import { PolicyFields } from './PolicyFields';
 import type { ItemStepProps } from './useItemQueue';
 
 export function SortItemStep({ item, position, onNext }: ItemStepProps): ReactElement {
-  const form = useForm(() => createPolicyInput(item));
+  const form = useForm(() => ({ kind: item.kind, ...createPolicyInput(item) }));
   const previousPolicy = findLatestPolicy(useRecords('itemDecisions'), item.id);
-
-  function handleSave(): void {
-    form.run(() => sortItem(item.id, form.values).then(onNext));
-  }
-
+  // Quick listing files an unknown name as an app, and the checklist depends on the kind.
+  const isKindUncertain = !findByName(COMMON_ITEMS, item.name);
   return (
-    <StackPage
-      metadata={joinMetadata('Inventory', position, item.kind)}
-      title={item.name}
-      error={form.failure}
-      secondaryAction={<Button label="Skip" onPress={onNext} />}
-      mainAction={<Button variant="filled" label="Save and next" onPress={handleSave} />}
+    <ItemStepPage
+      metadata={joinMetadata('Inventory', position, form.values.kind)}
+      item={item}
+      form={form}
+      skipLabel="Skip"
+      onSave={() => sortItem(item.id, form.values)}
+      onNext={onNext}
     >
+      {isKindUncertain && <KindChoice {...form.getFieldProps('kind')} />}
       {previousPolicy && <Text>{`Last time, you chose to ${previousPolicy.decision} it.`}</Text>}
       <Spacer />
       <PolicyFields form={form} />
-      <DiscardGuard isDirty={form.values.rule !== item.rule} />
-    </StackPage>
+    </ItemStepPage>
   );
 }

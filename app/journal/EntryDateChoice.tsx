@@ -2,33 +2,37 @@ import { type ReactElement, useState } from 'react';
 
 import type { Form } from '@/app/forms/useForm';
 import { RadioGroup } from '@/components/common/RadioGroup';
-import type { LocalDate } from '@/domain/dates';
+import { addDays, formatRecordDate, type LocalDate } from '@/domain/dates';
 import { getBackdatingDate } from '@/domain/journal';
 import type { JournalDraft } from '@/domain/records/journal';
 import { readClock } from '@/stores/clock';
 import { getPromptOnDate } from '@/stores/journal';
 import { useProgram } from '@/stores/program';
 
-/** Shortly after midnight, lets a new entry belong to the day that has just ended. */
+function describeDate(date: LocalDate, today: LocalDate): string {
+  if (date === today) return 'Today';
+  return date === addDays(today, -1) ? 'Yesterday' : formatRecordDate(date, today);
+}
+
+/** Moves a new entry to yesterday shortly after midnight, or an older draft to today. */
 export function EntryDateChoice({ form }: { form: Form<JournalDraft> }): ReactElement | null {
   const program = useProgram();
   const [openedAt] = useState(readClock);
-  const yesterday = getBackdatingDate(openedAt);
-  if (!yesterday) return null;
+  const [draftDate] = useState(form.values.date);
+  const today = openedAt.date;
+  const dates = [...new Set([draftDate, getBackdatingDate(openedAt) ?? today, today])].sort();
+  if (dates.length === 1) return null;
 
   function selectDate(date: LocalDate): void {
     form.setField('date', date);
-    form.setField('promptId', getPromptOnDate(program, date, openedAt.date).id);
+    form.setField('promptId', getPromptOnDate(program, date, today).id);
   }
 
   return (
     <RadioGroup
       label="This entry is for"
-      options={[
-        { value: yesterday, label: 'Yesterday' },
-        { value: openedAt.date, label: 'Today' },
-      ]}
-      columnCount={2}
+      options={dates.map((date) => ({ value: date, label: describeDate(date, today) }))}
+      columnCount={dates.length}
       value={form.values.date}
       onChange={selectDate}
     />

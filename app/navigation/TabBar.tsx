@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
@@ -10,6 +10,9 @@ import { GAP, MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { useIsUnlocked } from '@/stores/unlock';
 
 import type { TabParams } from './routes';
+
+// VoiceOver has no trait for `tab`.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const TABS: { name: keyof TabParams; label: string; icon: IconName }[] = [
   { name: 'Today', label: 'Today', icon: 'sun' },
@@ -37,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={label}
               aria-selected={isSelected}
               accessibilityShowsLargeContentViewer

@@ -45,7 +45,7 @@ export type StackParams = {
   EditActivityLog: { logId?: string; activityId?: string };
 };
 
-export type StackNavigation = NativeStackNavigationProp<StackParams>;
+type StackNavigation = NativeStackNavigationProp<StackParams>;
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
 
 export function useStackNavigation(): StackNavigation {

@@ -24,7 +24,7 @@ export function AddActivitySheet({ onAdded, onClose }: AddActivitySheetProps): R
   const suggestions = SUGGESTIONS.filter(({ name }) => !findByName(activities, name));
 
   function handleAdd(name: string): void {
-    form.run(() => addActivityByName(name).then(onAdded).then(onClose));
+    form.runTask(() => addActivityByName(name).then(onAdded).then(onClose));
   }
 
   return (

@@ -5,10 +5,18 @@ import { TimeLogFields } from '@/app/forms/TimeLogFields';
 import { useForm } from '@/app/forms/useForm';
 import { useInitialRecord } from '@/app/forms/useInitialRecord';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { ValueLinkField } from '@/app/values/ValueLinkField';
 import { Spacer } from '@/components/common/layout';
 import { Card } from '@/components/ui/Card';
+import { findById } from '@/domain/arrays';
 import { createTimeLogInput } from '@/domain/logs';
-import { type ActivityLogInput, deleteActivityLog, saveActivityLog } from '@/stores/activities';
+import type { OfflineActivity } from '@/domain/records/activities';
+import {
+  type ActivityLogInput,
+  deleteActivityLog,
+  saveActivityLog,
+  useActivities,
+} from '@/stores/activities';
 import { useToday } from '@/stores/clock';
 import { createId } from '@/stores/services';
 
@@ -17,16 +25,23 @@ import { ActivityField } from './ActivityField';
 export function EditActivityLogScreen({ route }: ScreenProps<'EditActivityLog'>): ReactElement {
   const log = useInitialRecord('activityLogs', route.params.logId);
   const today = useToday();
-  const form = useForm<ActivityLogInput>(() => ({
+  const form = useForm<Required<ActivityLogInput>>(() => ({
     ...createTimeLogInput(log ?? { id: createId(), date: today }),
     activityId: log?.activityId ?? route.params.activityId ?? null,
+    valueLink: null,
   }));
+  const activity = findById(useActivities(), form.values.activityId);
   const deletion = log && {
     label: 'Delete log',
     question: 'Delete this log?',
     consequence: 'Its minutes will no longer count in your totals.',
     action: () => deleteActivityLog(log.id),
   };
+
+  function selectActivity({ id }: OfflineActivity): void {
+    form.setField('activityId', id);
+    form.setField('valueLink', null);
+  }
 
   return (
     <FormPage
@@ -42,8 +57,9 @@ export function EditActivityLogScreen({ route }: ScreenProps<'EditActivityLog'>)
           label="What did you do?"
           selectedId={form.values.activityId}
           error={form.fieldErrors.activityId}
-          onSelect={({ id }) => form.setField('activityId', id)}
+          onSelect={selectActivity}
         />
+        {activity?.valueLink === null && <ValueLinkField {...form.getFieldProps('valueLink')} />}
       </Card>
       <Card>
         <TimeLogFields form={form} />

@@ -20,20 +20,20 @@ const BENEFITS = [
   { title: 'Insights and widgets', detail: 'Your patterns, and the daily quote at a glance.' },
 ];
 
-/** Undefined while loading, and null when the store is unavailable. */
-function usePrice(): string | null | undefined {
+/** `price` is undefined while loading, and null when the store is unavailable. */
+function usePrice(): { price: string | null | undefined; reloadPrice(): void } {
   const [price, setPrice] = useState<string | null>();
   useEffect(() => {
-    void fetchPrice().then(setPrice);
-  }, []);
-  return price;
+    if (price === undefined) void fetchPrice().then(setPrice);
+  }, [price]);
+  return { price, reloadPrice: () => setPrice(undefined) };
 }
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
   const { palette } = useTheme();
   const isUnlocked = useIsUnlocked();
-  const price = usePrice();
-  const { isRunning, notice: resultNotice, sendRequest } = useStoreRequest();
+  const { price, reloadPrice } = usePrice();
+  const { isRunning, notice: resultNotice, sendRequest, clearNotice } = useStoreRequest();
   const isBusy = isRunning || price === undefined;
   const notice = resultNotice ?? (price === null ? RESULT_NOTICES.unavailable : undefined);
 
@@ -41,6 +41,11 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
   useEffect(() => {
     if (isUnlocked) navigation.goBack();
   }, [isUnlocked, navigation]);
+
+  function handleRetry(): void {
+    clearNotice();
+    reloadPrice();
+  }
 
   return (
     <StackPage
@@ -80,6 +85,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
           </Caption>
         </SplitRow>
         {notice && !isBusy && <Notice {...notice} />}
+        {price === null && <Button isCompact label="Retry" onPress={handleRetry} />}
       </Card>
     </StackPage>
   );

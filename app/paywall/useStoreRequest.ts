@@ -20,21 +20,27 @@ interface StoreRequest {
   isRunning: boolean;
   notice: NoticeProps | undefined;
   sendRequest(request: () => Promise<UnlockResult>): void;
+  clearNotice(): void;
 }
 
 /** Runs a purchase or a restore, and describes its result. */
 export function useStoreRequest(): StoreRequest {
-  const { run, isRunning, failure } = useAction(
+  const { runTask, isRunning, failure } = useAction(
     'Your purchase is safe, but it could not be saved on this phone. Free some space, then tap Restore.',
   );
   const [notice, setNotice] = useState<NoticeProps>();
 
   function sendRequest(request: () => Promise<UnlockResult>): void {
-    run(async () => {
+    runTask(async () => {
       setNotice(undefined);
       setNotice(RESULT_NOTICES[await request()]);
     });
   }
 
-  return { isRunning, notice: failure ? { kind: 'error', message: failure } : notice, sendRequest };
+  return {
+    isRunning,
+    notice: failure ? { kind: 'error', message: failure } : notice,
+    sendRequest,
+    clearNotice: () => setNotice(undefined),
+  };
 }

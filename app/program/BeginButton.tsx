@@ -20,13 +20,13 @@ function StartDateSheet({ onClose }: { onClose(): void }): ReactElement {
   const form = useForm(() => ({ startDate: isScheduled ? program.startDate : addDays(today, 1) }));
 
   function handleStart(startDate: LocalDate): void {
-    form.run(() => beginProgram(startDate).then(onClose));
+    form.runTask(() => beginProgram(startDate).then(onClose));
   }
 
   return (
     <Sheet title="When do you want to start?" onClose={onClose}>
       {program && !isScheduled && (
-        <Text>Your journal and logs stay. Your inventory stays too, ready to sort again.</Text>
+        <Text>Your journal and logs stay. Once it starts, you sort your inventory again.</Text>
       )}
       {!isUnlocked && <Text>{FREE_TIER_NOTE}</Text>}
       <Button variant="filled" label="Start today" onPress={() => handleStart(today)} />

@@ -18,7 +18,7 @@ import { useTask } from './useTask';
 export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>): ReactElement {
   const { programId, dayNumber } = route.params;
   const { task, lead } = useTask(programId, dayNumber);
-  const { run, failure } = useAction();
+  const { runTask, failure } = useAction();
   const { isClosing, closeScreen } = useCloseScreen();
   // While the screen closes the button keeps its meaning, so a double tap cannot undo the first.
   const isDone = useProgramDays()[dayNumber - 1]?.state === 'done' && !isClosing;
@@ -37,7 +37,7 @@ export function DayDetailScreen({ route }: ScreenProps<'DayDetail'>): ReactEleme
         <Button
           variant={isDone ? 'outlined' : 'filled'}
           label={isDone ? 'Mark not done' : 'Mark done'}
-          onPress={() => run(toggleDone)}
+          onPress={() => runTask(toggleDone)}
         />
       }
     >

@@ -1,8 +1,9 @@
 import type { Tool } from '@/domain/content';
-import { buildQuietChecklist, filterByDecision } from '@/domain/inventory';
-import { getRatingDay, getRatingsByValue } from '@/domain/ratings';
+import { isChecklistDone, isSortFinished } from '@/domain/inventory';
+import { areAllRated, getRatingDay, getRatingsByValue } from '@/domain/ratings';
 import { findReview, getWeekOfDay } from '@/domain/reviews';
 import { useItems } from '@/stores/inventory';
+import { useCurrentValues } from '@/stores/profile';
 import { useRecords } from '@/stores/records';
 
 /** Whether the work of a tool is finished, for the tools whose work has an end. */
@@ -13,12 +14,12 @@ export function useFinishedTools(
   const items = useItems();
   const ratings = getRatingsByValue(useRecords('valueRatings'), programId, getRatingDay(dayNumber));
   const review = findReview(useRecords('reviews'), programId, getWeekOfDay(dayNumber));
-  const checklist = buildQuietChecklist(items);
+  const values = useCurrentValues();
   return {
-    rateValues: Object.keys(ratings).length > 0,
+    rateValues: areAllRated(values, ratings),
     listItems: items.length > 0,
-    sortItems: items.length > 0 && filterByDecision(items, 'undecided').length === 0,
-    checklist: checklist.length > 0 && checklist.every((entry) => entry.isDone),
+    sortItems: isSortFinished(items),
+    checklist: isChecklistDone(items),
     review: review !== undefined,
   };
 }

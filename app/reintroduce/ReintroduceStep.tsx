@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { DiscardGuard } from '@/app/forms/DiscardGuard';
 import { useForm } from '@/app/forms/useForm';
+import { ItemStepPage } from '@/app/inventory/ItemStepPage';
 import { RuleField } from '@/app/inventory/RuleField';
 import type { ItemStepProps } from '@/app/inventory/useItemQueue';
-import { StackPage } from '@/app/navigation/StackPage';
 import { ValueChoice } from '@/app/values/ValueChoice';
-import { Button } from '@/components/common/Button';
 import { Spacer } from '@/components/common/layout';
 import { createOptions, type Option, RadioField } from '@/components/common/RadioGroup';
 import { Card } from '@/components/ui/Card';
@@ -48,23 +46,20 @@ export function ReintroduceStep({
     ...createPolicyInput(decision.second ? item : UNDECIDED_POLICY),
   }));
 
-  function submitStep(save: (input: ReintroductionInput) => Promise<void>): void {
-    form.run(() => save(form.values).then(onNext));
+  // Saved at once, because on day 28 this answer is the whole task.
+  function selectMissedAnswer(missed: MissedAnswer): void {
+    form.setField('missed', missed);
+    form.runTask(() => saveMissedAnswer({ ...form.values, missed }), missed);
   }
 
   return (
-    <StackPage
+    <ItemStepPage
       metadata={joinMetadata('Reintroduce', position)}
-      title={item.name}
-      error={form.failure}
-      secondaryAction={<Button label="Later" onPress={() => submitStep(saveMissedAnswer)} />}
-      mainAction={
-        <Button
-          variant="filled"
-          label="Save and next"
-          onPress={() => submitStep(saveReintroduction)}
-        />
-      }
+      item={item}
+      form={form}
+      skipLabel="Later"
+      onSave={() => saveReintroduction(form.values)}
+      onNext={onNext}
     >
       <ItemHistoryCard item={item} decision={decision} />
       <Card>
@@ -72,7 +67,8 @@ export function ReintroduceStep({
           label="Did you miss it?"
           options={MISSED_OPTIONS}
           columnCount={3}
-          {...form.getFieldProps('missed')}
+          value={form.values.missed}
+          onChange={selectMissedAnswer}
         />
         <ValueChoice
           label="Is it the best way to serve a value?"
@@ -90,7 +86,6 @@ export function ReintroduceStep({
         />
         {form.values.decision === 'restrict' && <RuleField {...form.getFieldProps('rule')} />}
       </Card>
-      <DiscardGuard isDirty={form.values.rule !== item.rule} />
-    </StackPage>
+    </ItemStepPage>
   );
 }

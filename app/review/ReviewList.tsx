@@ -10,6 +10,7 @@ import type { Program } from '@/domain/records/program';
 import { findReview, listDueWeeks, REVIEW_WEEKS } from '@/domain/reviews';
 import { useToday } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
+import { useIsUnlocked } from '@/stores/unlock';
 
 interface ProgramReviewsProps {
   program: Program;
@@ -20,6 +21,7 @@ function ProgramReviews({ program, isLatest }: ProgramReviewsProps): ReactElemen
   const { navigate } = useStackNavigation();
   const openPaidScreen = useOpenPaidScreen();
   const reviews = useRecords('reviews');
+  const dueLabel = useIsUnlocked() ? 'Ready to write' : 'Comes with the unlock';
   const dueWeeks = listDueWeeks(program, reviews, useToday());
 
   function renderWeek(week: number): ReactElement | null {
@@ -30,9 +32,7 @@ function ProgramReviews({ program, isLatest }: ProgramReviewsProps): ReactElemen
       <ListRow
         key={week}
         title={`Week ${week} review`}
-        detail={
-          review ? `Matched your values ${review.alignment} of ${MAX_RATING}` : 'Ready to write'
-        }
+        detail={review ? `Matched your values ${review.alignment} of ${MAX_RATING}` : dueLabel}
         // What the participant has already written is never locked.
         onPress={() => (review ? navigate('Review', params) : openPaidScreen('Review', params))}
       />

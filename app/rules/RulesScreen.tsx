@@ -28,7 +28,7 @@ export function RulesScreen({ navigation: { navigate } }: ScreenProps<'Rules'>):
 
   return (
     <StackPage
-      metadata={isRunning ? 'In force until day 30' : 'Yours to keep or change'}
+      metadata={isRunning ? 'In force on days 4–30' : 'Yours to keep or change'}
       title="My rules"
       secondaryAction={
         <IconButton label="Add an item" icon="plus" onPress={() => navigate('EditItem', {})} />

@@ -15,7 +15,7 @@ const APPEARANCE_OPTIONS = createOptions<Appearance>({
 
 export function AppearanceSection(): ReactElement {
   const profile = useProfile();
-  const { run, failure } = useAction();
+  const { runTask, failure } = useAction();
   return (
     <Section title="Appearance">
       <RadioGroup
@@ -23,7 +23,7 @@ export function AppearanceSection(): ReactElement {
         options={APPEARANCE_OPTIONS}
         columnCount={3}
         value={profile?.appearance ?? null}
-        onChange={(appearance) => run(() => updateProfile({ appearance }), appearance)}
+        onChange={(appearance) => runTask(() => updateProfile({ appearance }), appearance)}
       />
       <ErrorNotice message={failure} />
     </Section>

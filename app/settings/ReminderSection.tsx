@@ -14,14 +14,14 @@ export function ReminderSection(): ReactElement {
   const { pickers, reminders } = getServices();
   const reminderTime = useProfile()?.reminderTime ?? null;
   const { isPermissionDenied, hasSyncFailed } = useReminderStore();
-  const { run, failure } = useAction();
+  const { runTask, failure } = useAction();
   return (
     <Section title="Reminder">
       <SettingRow label="Daily reminder">
         <Toggle
           label="Daily reminder"
           value={reminderTime !== null}
-          onChange={(isOn) => run(() => (isOn ? enableReminder() : setReminderTime(null)))}
+          onChange={(isOn) => runTask(() => (isOn ? enableReminder() : setReminderTime(null)))}
         />
       </SettingRow>
       {reminderTime !== null && (
@@ -29,7 +29,7 @@ export function ReminderSection(): ReactElement {
           <pickers.TimePicker
             label="Reminder time"
             value={reminderTime}
-            onChange={(time) => run(() => setReminderTime(time), time)}
+            onChange={(time) => runTask(() => setReminderTime(time), time)}
           />
         </SettingRow>
       )}

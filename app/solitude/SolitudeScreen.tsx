@@ -25,8 +25,11 @@ export function SolitudeScreen({ navigation }: ScreenProps<'Solitude'>): ReactEl
   const form = useForm(() => createTimeLogInput({ id: createId(), date: today }));
   const { isClosing, closeScreen } = useCloseScreen();
 
+  // This screen is often left open overnight.
+  if (!form.isDirty && form.values.date !== today) form.resetValues();
+
   function handleSave(): void {
-    form.run(() => saveSolitudeSession({ ...form.values, source: 'manual' }).then(closeScreen));
+    form.runTask(() => saveSolitudeSession({ ...form.values, source: 'manual' }).then(closeScreen));
   }
 
   return (
@@ -34,11 +37,12 @@ export function SolitudeScreen({ navigation }: ScreenProps<'Solitude'>): ReactEl
       metadata={`${formatDuration(minutesToday)} today`}
       title="Solitude"
       error={form.failure}
-      secondaryAction={
-        <Button label="Past sessions" onPress={() => navigation.navigate('Sessions')} />
-      }
       mainAction={
-        <Button variant={form.isDirty ? 'filled' : 'outlined'} label="Save" onPress={handleSave} />
+        form.isDirty ? (
+          <Button variant="filled" label="Save" onPress={handleSave} />
+        ) : (
+          <Button label="Past sessions" onPress={() => navigation.navigate('Sessions')} />
+        )
       }
     >
       <Text>Time with no input from other minds: nothing to read, watch or listen to.</Text>

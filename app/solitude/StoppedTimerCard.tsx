@@ -34,7 +34,9 @@ export function StoppedTimerCard({ session }: { session: SolitudeSession }): Rea
         <Button
           variant="filled"
           label="Save timer session"
-          onPress={() => form.run(() => saveSolitudeSession({ ...form.values, source: 'timer' }))}
+          onPress={() =>
+            form.runTask(() => saveSolitudeSession({ ...form.values, source: 'timer' }))
+          }
         />
         <ConfirmButton
           label="Discard timer"

@@ -6,7 +6,7 @@ import { Notice } from '@/components/common/Notice';
 import { Caption, Text } from '@/components/common/Text';
 import { INSET } from '@/constants/layout';
 import { formatElapsedTime } from '@/domain/dates';
-import { createTimerSession, getElapsedMs, hasTimerExpired } from '@/domain/solitude';
+import { createTimerSession, getElapsedMs, hasTimerStopped } from '@/domain/solitude';
 import { formatDuration } from '@/domain/text';
 import { useRecords } from '@/stores/records';
 import { startTimer, stopTimer, type TimerResult } from '@/stores/solitude';
@@ -25,7 +25,7 @@ export function TimerPanel(): ReactElement {
     else await startTimer();
   }
 
-  if (timer && (timer.stoppedAt || hasTimerExpired(timer, now))) {
+  if (timer && hasTimerStopped(timer, now)) {
     return <StoppedTimerCard session={createTimerSession(timer, now)} />;
   }
   return (

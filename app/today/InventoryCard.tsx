@@ -21,7 +21,7 @@ export function InventoryCard(): ReactElement | null {
       label="Nothing sorted yet"
       action={<Button isCompact label="Inventory" onPress={() => navigate('Inventory')} />}
     >
-      <Text>There is still time. Three items will do.</Text>
+      <Text>Three items are enough to make a start.</Text>
     </ActionCard>
   );
 }

@@ -27,7 +27,7 @@ export function ProgramCard(): ReactElement {
   if (program?.state === 'not_started') {
     return (
       <Card label="Your reset" title={`Starts on ${formatRecordDate(program.startDate, today)}`}>
-        <Text>It begins by itself that day. Until then, use your technology as you always do.</Text>
+        <Text>It begins by itself that day. Nothing needs to change until then.</Text>
         <BeginButton label="Change the date" />
       </Card>
     );
@@ -53,6 +53,7 @@ export function ProgramCard(): ReactElement {
       <Card label="Your reset" title={`Paused on day ${day.dayNumber}`}>
         <Text>The days stand still until you resume. Your rules and journal stay open.</Text>
         <PauseButton variant="filled" />
+        {day.requiresUnlock && <UnlockButton />}
       </Card>
     );
   }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useStackNavigation } from '@/app/navigation/routes';
+import { useTimerClock } from '@/app/solitude/useTimerClock';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { ActionCard } from '@/components/ui/ActionCard';
-import { sumMinutesOnDate } from '@/domain/solitude';
+import { hasTimerStopped, sumMinutesOnDate } from '@/domain/solitude';
 import { formatDuration, joinMetadata } from '@/domain/text';
 import { useToday } from '@/stores/clock';
 import { useRecords } from '@/stores/records';
@@ -12,18 +13,20 @@ import { useRecords } from '@/stores/records';
 export function SolitudeCard(): ReactElement {
   const { navigate } = useStackNavigation();
   const minutes = sumMinutesOnDate(useRecords('solitude'), useToday());
-  const hasTimer = useRecords('timer').length > 0;
+  const [timer] = useRecords('timer');
+  const now = useTimerClock(timer);
+  const timerStatus = timer && (hasTimerStopped(timer, now) ? 'timer to confirm' : 'timer on');
 
   const timerButton = (
     <Button
       isCompact
       label="Timer"
-      icon={hasTimer ? 'clock' : 'play'}
+      icon={timer ? 'clock' : 'play'}
       onPress={() => navigate('Solitude')}
     />
   );
   return (
-    <ActionCard label={joinMetadata('Solitude today', hasTimer && 'timer on')} action={timerButton}>
+    <ActionCard label={joinMetadata('Solitude today', timerStatus)} action={timerButton}>
       <Text size="heading" isStrong>
         {formatDuration(minutes)}
       </Text>

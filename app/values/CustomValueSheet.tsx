@@ -16,7 +16,7 @@ export function CustomValueSheet({ onAdd, onClose }: CustomValueSheetProps): Rea
   const form = useForm(() => ({ name: '' }));
 
   function handleAdd(): void {
-    form.run(async () => {
+    form.runTask(async () => {
       onAdd(form.values.name);
       onClose();
     });

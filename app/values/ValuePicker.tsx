@@ -57,11 +57,15 @@ export function ValuePicker({ form }: { form: Form<ValuesInput> }): ReactElement
             role="checkbox"
             label={name}
             isChecked={findByName(selection, name) !== undefined}
-            onPress={() => form.run(async () => toggleValue(name))}
+            onPress={() => form.runTask(async () => toggleValue(name))}
           />
         ))}
       </Grid>
-      <Button label="Custom value" icon="plus" onPress={() => form.run(async () => openSheet())} />
+      <Button
+        label="Custom value"
+        icon="plus"
+        onPress={() => form.runTask(async () => openSheet())}
+      />
       {form.fieldErrors.values ? (
         <ErrorNotice message={form.fieldErrors.values} />
       ) : (

@@ -50,7 +50,7 @@ export function ValuesEditor({
     <Button
       variant="filled"
       label={step === 1 || isOnboarding ? 'Continue' : 'Save'}
-      onPress={() => form.run(submitStep)}
+      onPress={() => form.runTask(submitStep)}
     />
   );
   return (

@@ -1,7 +1,7 @@
 const BAR_WIDTH_FRACTION = 0.7;
 const MIN_BAR_HEIGHT = 2;
 
-export interface Plot {
+interface Plot {
   /** One amount per equally wide column. A null amount is a gap. */
   amounts: readonly (number | null)[];
   minAmount: number;

@@ -36,7 +36,7 @@ export function Button({
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       style={[styles.base, !isCompact && styles.fullSize, styles[variant]]}
-      onPress={() => onPress()}
+      onPress={onPress}
     >
       {icon && <Icon name={icon} color={color} />}
       <Text isCentered color={color}>
@@ -56,7 +56,7 @@ interface IconButtonProps {
 export function IconButton({ label, icon, onPress }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} style={styles.base} onPress={() => onPress()}>
+    <Touchable aria-label={label} style={styles.base} onPress={onPress}>
       <Icon name={icon} size={20} />
     </Touchable>
   );

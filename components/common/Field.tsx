@@ -14,7 +14,7 @@ export interface ControlProps<Value> {
   onChange(value: NonNullable<Value>): void;
 }
 
-interface FieldProps {
+interface FieldLayoutProps {
   label: string;
   error?: string;
   /** For the main question of a screen. */
@@ -23,7 +23,7 @@ interface FieldProps {
 }
 
 /** A control with its label above and its error below. */
-export function Field({ label, error, isProminent, children }: FieldProps): ReactElement {
+export function Field({ label, error, isProminent, children }: FieldLayoutProps): ReactElement {
   return (
     <View style={styles.field}>
       <Text size={isProminent ? 'heading' : 'body'} isStrong={isProminent}>

@@ -4,10 +4,13 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { createStylesHook } from '@/components/theme';
 import { LINE_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 
+import { isSecondTap } from './doubleTap';
+
 interface TouchableProps extends PressableProps {
   hasOutline?: boolean;
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
+  onPress(): void;
 }
 
 /** The base of every control: minimum touch size, outline, and pressed and selected states. */
@@ -15,6 +18,7 @@ export function Touchable({
   hasOutline = true,
   isSelected = false,
   style,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const styles = useStyles();
@@ -28,6 +32,9 @@ export function Touchable({
         style,
         (pressed || pressableProps.disabled) && styles.dimmed,
       ]}
+      onPress={(event) => {
+        if (!isSecondTap(event)) onPress();
+      }}
       {...pressableProps}
     />
   );

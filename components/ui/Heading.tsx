@@ -1,16 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Caption, Text } from '@/components/common/Text';
 import { GAP } from '@/constants/layout';
 
-export interface HeadingProps {
+interface HeadingProps {
   metadata: string;
   title: string;
   accessory?: ReactNode;
 }
 
 export function Heading({ metadata, title, accessory }: HeadingProps): ReactElement {
+  // A screen reader notices a new route, but not a step that replaces another within one route.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <View style={styles.heading}>
       <View style={styles.titles}>

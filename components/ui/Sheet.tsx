@@ -1,12 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/common/Button';
+import { isSecondTap } from '@/components/common/doubleTap';
 import { ScrollArea } from '@/components/common/ScrollArea';
 import { Text } from '@/components/common/Text';
 import { createStylesHook } from '@/components/theme';
-import { INSET, LINE_WIDTH, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/constants/layout';
+import { GAP, INSET, LINE_WIDTH, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE } from '@/constants/layout';
 
 import { FadeIn } from './FadeIn';
 import { Gradient } from './Gradient';
@@ -27,6 +35,13 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  function handleBackdropTap(event: GestureResponderEvent): void {
+    if (isSecondTap(event)) return;
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -40,7 +55,7 @@ export function Sheet({
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={handleBackdropTap}
         />
         <FadeIn
           riseDistance={40}
@@ -68,5 +83,5 @@ const useStyles = createStylesHook((palette) => ({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.backdrop },
   sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   panel: { flexShrink: 1, paddingTop: 20, borderTopWidth: LINE_WIDTH, borderColor: palette.line },
-  footer: { paddingHorizontal: INSET },
+  footer: { paddingHorizontal: INSET, paddingTop: GAP / 2 },
 }));

@@ -2,7 +2,7 @@ import { useTheme } from '@/components/theme';
 import { INSET, LINE_WIDTH, MIN_TOUCH_SIZE, RADIUS } from '@/constants/layout';
 import { FONT_FAMILIES, TYPE_SCALE } from '@/constants/typography';
 import type { DatePickerProps, Pickers } from '@/services/pickers';
-import type { CSSProperties, ReactElement } from 'react';
+import { type CSSProperties, type ReactElement, useState } from 'react';
 
 interface BrowserPickerProps extends DatePickerProps {
   type: 'date' | 'time';
@@ -17,6 +17,7 @@ function BrowserPicker({
   onChange,
 }: BrowserPickerProps): ReactElement {
   const { palette, scheme } = useTheme();
+  const [typedValue, setTypedValue] = useState<string>();
   const style: CSSProperties = {
     alignSelf: 'stretch',
     boxSizing: 'border-box',
@@ -34,13 +35,16 @@ function BrowserPicker({
     <input
       type={type}
       aria-label={label}
-      defaultValue={value}
+      value={typedValue ?? value}
       min={minimum}
       max={maximum}
       style={style}
-      // The input is empty while a value is half typed, which a phone's picker never is.
-      onChange={({ target }) => target.value !== '' && onChange(target.value)}
-      onBlur={({ target }) => (target.value = value)}
+      onChange={({ target }) => {
+        setTypedValue(target.value);
+        // The input is empty while a value is half typed, which a phone's picker never is.
+        if (target.value !== '') onChange(target.value);
+      }}
+      onBlur={() => setTypedValue(undefined)}
     />
   );
 }

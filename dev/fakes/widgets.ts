@@ -5,5 +5,5 @@ import { create } from 'zustand';
 export const usePublishedContent = create<WidgetContent>(() => ({ status: 'empty' }));
 
 export const fakeWidgets: Widgets = {
-  publish: async (content) => usePublishedContent.setState(content, true),
+  publishContent: async (content) => usePublishedContent.setState(content, true),
 };

@@ -16,7 +16,7 @@ import { WIDGET_NAME } from './widgetName';
 import { getWidgetText } from './widgetText';
 
 export const deviceWidgets: Widgets = {
-  async publish(content) {
+  async publishContent(content) {
     writeWidgetContent(content);
     await requestWidgetUpdate({
       widgetName: WIDGET_NAME,

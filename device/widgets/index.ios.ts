@@ -9,7 +9,7 @@ import { WIDGET_NAME } from './widgetName';
 const widget = createWidget(WIDGET_NAME, IosQuoteWidget);
 
 export const deviceWidgets: Widgets = {
-  async publish(content) {
+  async publishContent(content) {
     widget.updateTimeline(createTimeline(content));
   },
 };

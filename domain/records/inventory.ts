@@ -25,7 +25,6 @@ export const ReplacementSchema = v.object({
   moment: createLineSchema(LENGTH_LIMITS.moment),
   activityId: createIdSchema('Choose what you will do instead.'),
 });
-export type Replacement = v.InferOutput<typeof ReplacementSchema>;
 
 export const QUIET_STEPS = ['uninstall', 'sign_out', 'silence', 'put_away'] as const;
 export type QuietStep = (typeof QUIET_STEPS)[number];

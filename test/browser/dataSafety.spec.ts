@@ -3,14 +3,14 @@ import { expect, test } from './support/fixtures';
 const TRUNCATED_PAGE = '{"version":1,"records":[{"id":"entry-1","text":"Only cop';
 
 test('export, delete all, import and export again gives the same records', async ({ app }) => {
-  await app.launch({ day: 31 });
+  await app.launchApp({ day: 31 });
   await app.writeEntry('👩🏽‍🌾 休耕 مرحبا\nÜber <b>text</b>');
-  await app.tap('Settings');
+  await app.pressButtons('Settings');
   const firstExport = await app.readExport();
 
-  await app.tap('Delete all data', 'Delete everything');
+  await app.pressButtons('Delete all data', 'Delete everything');
   await app.importFile(JSON.stringify(firstExport));
-  await app.tap('Settings');
+  await app.pressButtons('Settings');
   const { records } = await app.readExport();
 
   expect(records).toEqual(firstExport.records);
@@ -18,7 +18,7 @@ test('export, delete all, import and export again gives the same records', async
 });
 
 test('a cut-off file is refused with its cause, and changes nothing', async ({ app, page }) => {
-  await app.launch();
+  await app.launchApp();
   await app.importFile('{"format":"fallow-export","version":1,"rec');
 
   await expect(app.getAlerts()).toContainText('cut off or damaged');
@@ -34,26 +34,26 @@ test('Retry shows every entry after a read that failed once', async ({ app, page
       throw new Error('Read failed');
     };
   });
-  await app.launch({ day: 14 });
+  await app.launchApp({ day: 14 });
   await expect(app.getText('Part of your journal could not be read.')).toBeVisible();
 
-  await app.tap('Retry');
+  await app.pressButtons('Retry');
 
   await app.openTab('Journal');
   await expect(app.getText('12 entries')).toBeVisible();
 });
 
 test('Retry leaves a damaged key exactly as it was', async ({ app, page }) => {
-  await app.launch({ day: 12, rawEntries: { journal: TRUNCATED_PAGE } });
-  await app.tap('Retry');
+  await app.launchApp({ day: 12, rawEntries: { journal: TRUNCATED_PAGE } });
+  await app.pressButtons('Retry');
 
   await expect(app.getText('Part of your journal is damaged.')).toBeVisible();
   expect(await page.evaluate(() => localStorage.getItem('journal'))).toBe(TRUNCATED_PAGE);
 });
 
 test('text that was set aside is part of the export', async ({ app }) => {
-  await app.launch({ day: 12, rawEntries: { journal: TRUNCATED_PAGE } });
-  await app.tap('Set aside and go on', 'Settings');
+  await app.launchApp({ day: 12, rawEntries: { journal: TRUNCATED_PAGE } });
+  await app.pressButtons('Set aside and go on', 'Settings');
 
   const { records } = await app.readExport();
 
@@ -64,7 +64,7 @@ test.describe('a screen that throws', () => {
   const FAULT_MESSAGE = 'Injected render fault';
 
   test.beforeEach(async ({ app, page }) => {
-    await app.launch({ day: 12 });
+    await app.launchApp({ day: 12 });
     // The editor counts the characters of its text with `Array.from`; Today does not.
     await page.evaluate((message) => {
       const { from } = Array;
@@ -73,7 +73,7 @@ test.describe('a screen that throws', () => {
         return from(source, ...rest);
       };
     }, FAULT_MESSAGE);
-    await app.tap('Write');
+    await app.pressButtons('Write');
   });
 
   test.afterEach(({ app }) => {
@@ -81,7 +81,7 @@ test.describe('a screen that throws', () => {
   });
 
   test('offers a way back', async ({ app }) => {
-    await app.tap('Back to Today');
+    await app.pressButtons('Back to Today');
 
     await expect(app.getHeading('Day 12 of 30')).toBeVisible();
   });

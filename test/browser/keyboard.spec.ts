@@ -19,7 +19,7 @@ async function focusByKeyboard(page, name) {
 }
 
 test('onboarding and day 1 work by keyboard', async ({ app, page }) => {
-  await app.launch();
+  await app.launchApp();
   await activateByKeyboard(
     page,
     'Continue',
@@ -36,7 +36,7 @@ test('onboarding and day 1 work by keyboard', async ({ app, page }) => {
 });
 
 test('sorting works by keyboard', async ({ app, page }) => {
-  await app.launch({ day: 2 });
+  await app.launchApp({ day: 2 });
   await activateByKeyboard(page, 'Program', 'Day 2, available', 'Sort your list');
   await activateByKeyboard(page, 'Craft', 'Restrict', 'Laptop only', 'Save and next');
 
@@ -44,7 +44,7 @@ test('sorting works by keyboard', async ({ app, page }) => {
 });
 
 test('writing and logging work by keyboard', async ({ app, page }) => {
-  await app.launch({ day: 12 });
+  await app.launchApp({ day: 12 });
   await activateByKeyboard(page, 'Write');
   await page.keyboard.type('No pointer needed.');
   await activateByKeyboard(page, 'Mood 4 of 5, good', 'Save', 'Timer');
@@ -57,7 +57,7 @@ test('writing and logging work by keyboard', async ({ app, page }) => {
 });
 
 test('the purchase and Delete all data work by keyboard', async ({ app, page }) => {
-  await app.launch({ day: 8, isUnlocked: false });
+  await app.launchApp({ day: 8, isUnlocked: false });
   await activateByKeyboard(
     page,
     'Unlock',
@@ -71,8 +71,8 @@ test('the purchase and Delete all data work by keyboard', async ({ app, page }) 
 });
 
 test('Escape closes a sheet', async ({ app, page }) => {
-  await app.launch({ day: 12 });
-  await app.tap('Settings', 'Reset program');
+  await app.launchApp({ day: 12 });
+  await app.pressButtons('Settings', 'Reset program');
   await expect(page.getByRole('dialog')).toBeVisible();
 
   await page.keyboard.press('Escape');

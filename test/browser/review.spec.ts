@@ -1,8 +1,8 @@
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
-  await app.launch({ day: 14 });
-  await app.tap('Review');
+  await app.launchApp({ day: 14 });
+  await app.pressButtons('Review');
 });
 
 test('a review shows the totals, values and slips of its week', async ({ app }) => {
@@ -14,32 +14,32 @@ test('a review shows the totals, values and slips of its week', async ({ app }) 
 
 test('the change promised in one review opens the next', async ({ app }) => {
   await app.answerReview('No phone at lunch.');
-  await app.tap('Done');
+  await app.pressButtons('Done');
   await app.advanceToDate('2027-03-21');
-  await app.tap('Review');
+  await app.pressButtons('Review');
 
   await expect(app.getText('Last week you meant to changeNo phone at lunch.')).toBeVisible();
 });
 
 test('a saved review leads to the rules', async ({ app }) => {
   await app.answerReview('No phone at lunch.');
-  await app.tap('Edit a rule');
+  await app.pressButtons('Edit a rule');
 
   await expect(app.getHeading('My rules')).toBeVisible();
 });
 
 test('a review draft survives a killed app', async ({ app, page }) => {
-  await app.fill('What helped this week?', 'Early nights');
+  await app.fillField('What helped this week?', 'Early nights');
   await page.reload();
-  await app.tap('Review');
+  await app.pressButtons('Review');
 
   await expect(app.getControl('textbox', 'What helped this week?')).toHaveValue('Early nights');
 });
 
 test('a past review can be reread from Program', async ({ app }) => {
-  await app.tap('Back');
+  await app.pressButtons('Back');
   await app.openTab('Program');
-  await app.tap(/^Week 1 review/);
+  await app.pressButtons(/^Week 1 review/);
 
   await expect(app.getText('The sketchbook on the sofa.')).toBeVisible();
 });

@@ -2,15 +2,15 @@ import { expect, test } from './support/fixtures';
 import { WIDE_VIEWPORT } from './support/launchOptions';
 
 async function openPaywall(app, storeOutcome) {
-  await app.launch({ day: 9, isUnlocked: false, devSettings: { storeOutcome } });
+  await app.launchApp({ day: 9, isUnlocked: false, devSettings: { storeOutcome } });
   await app.openTab('Program');
-  await app.tap('Day 9, locked');
+  await app.pressButtons('Day 9, locked');
 }
 
 for (const storeOutcome of ['purchased', 'already_owned']) {
   test(`the outcome ${storeOutcome} unlocks and returns to the opening screen`, async ({ app }) => {
     await openPaywall(app, storeOutcome);
-    await app.tap('Buy');
+    await app.pressButtons('Buy');
 
     await expect(app.getControl('button', 'Day 9, available')).toBeVisible();
   });
@@ -19,7 +19,7 @@ for (const storeOutcome of ['purchased', 'already_owned']) {
 for (const storeOutcome of ['cancelled', 'failed', 'unreachable']) {
   test(`the outcome ${storeOutcome} leaves the app locked`, async ({ app }) => {
     await openPaywall(app, storeOutcome);
-    await app.tap('Buy', 'Back');
+    await app.pressButtons('Buy', 'Back');
 
     await expect(app.getControl('button', 'Day 9, locked')).toBeVisible();
   });
@@ -38,10 +38,20 @@ test('a store that never gives a price is reported after 15 seconds', async ({ a
 test('a pending purchase unlocks when it is approved', async ({ app, page }) => {
   await page.setViewportSize(WIDE_VIEWPORT);
   await openPaywall(app, 'pending');
-  await app.tap('Buy');
+  await app.pressButtons('Buy');
   await expect(app.getText('waiting for approval')).toBeVisible();
 
-  await app.choose('Owned');
+  await app.selectRadios('Owned');
 
   await expect(app.getControl('button', 'Day 9, available')).toBeVisible();
+});
+
+test('Retry fetches the price once the store is back', async ({ app, page }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await openPaywall(app, 'unreachable');
+  await app.selectRadios('Purchased');
+
+  await app.pressButtons('Retry');
+
+  await expect(app.getText('$9.99')).toBeVisible();
 });

@@ -16,7 +16,7 @@ beforeEach(() => jest.clearAllMocks());
 function openPicker(element) {
   render(element);
   if (Platform.OS === 'ios') return screen.UNSAFE_getByType(DateTimePicker).props;
-  fireEvent.press(screen.getByRole('button'));
+  fireEvent.press(screen.getByRole('button'), { nativeEvent: {} });
   return openDialog.mock.lastCall[0];
 }
 

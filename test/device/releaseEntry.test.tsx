@@ -39,7 +39,9 @@ async function launchApp() {
 }
 
 function pressButton(name) {
-  return runAndFlush(() => fireEvent.press(screen.getByRole('button', { name })));
+  return runAndFlush(() =>
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: {} }),
+  );
 }
 
 function openTodayLink() {
@@ -77,6 +79,11 @@ describe('after onboarding in London, with a reminder at 21:00', () => {
     system.permission = PERMISSIONS.granted;
     setDeviceTimeZone('Europe/London');
     await launchApp();
+  });
+
+  test.each(['Program', 'Journal', 'Offline Life'])('the %s tab renders', async (name) => {
+    await runAndFlush(() => fireEvent.press(screen.getByLabelText(name), { nativeEvent: {} }));
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
   });
 
   test('the Today link returns to Today from another screen', async () => {

@@ -25,7 +25,7 @@ beforeAll(() => registerWidgetTask());
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(PUBLISH_INSTANT) });
   setDeviceTimeZone('America/New_York');
-  await deviceWidgets.publish(UNLOCKED_CONTENT);
+  await deviceWidgets.publishContent(UNLOCKED_CONTENT);
 });
 
 test.each(UNLOCKED_CASES)('at %s the periodic update draws %j', async (instant, expectedLines) => {
@@ -53,7 +53,7 @@ test('WIDGET_DELETED draws nothing', async () => {
 test.each(MESSAGE_CASES)(
   '%s content replaces the drawing and the file',
   async (status, expectedLine) => {
-    await deviceWidgets.publish({ status });
+    await deviceWidgets.publishContent({ status });
     expect(getLines()).toEqual([expectedLine]);
     expect([...textByUri.values()]).toEqual([JSON.stringify({ status })]);
   },

@@ -16,7 +16,7 @@ function listLeafValues(value) {
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(PUBLISH_INSTANT) });
   setDeviceTimeZone('America/New_York');
-  await deviceWidgets.publish(UNLOCKED_CONTENT);
+  await deviceWidgets.publishContent(UNLOCKED_CONTENT);
 });
 
 test.each(UNLOCKED_CASES)('at %s the timeline shows %j', (instant, expectedLines) => {
@@ -24,7 +24,7 @@ test.each(UNLOCKED_CASES)('at %s the timeline shows %j', (instant, expectedLines
 });
 
 test.each(MESSAGE_CASES)('%s content replaces the whole timeline', async (status, expectedLine) => {
-  await deviceWidgets.publish({ status });
+  await deviceWidgets.publishContent({ status });
   expect(widgetKit.timeline).toHaveLength(1);
   expect(getLinesAt(PUBLISH_INSTANT)).toEqual([expectedLine]);
 });
@@ -36,13 +36,13 @@ test('props contain only strings, since UserDefaults cannot store null', () => {
 
 test('publishing after a zone change moves the midnights', async () => {
   setDeviceTimeZone('Asia/Tokyo');
-  await deviceWidgets.publish(UNLOCKED_CONTENT);
+  await deviceWidgets.publishContent(UNLOCKED_CONTENT);
   expect(widgetKit.timeline[1].date).toEqual(new Date('2027-03-13T00:00:00+09:00'));
 });
 
 test('entries stay in order when midnight passes just before publishing', async () => {
   jest.setSystemTime(new Date('2027-03-13T00:00:01-05:00'));
-  await deviceWidgets.publish(UNLOCKED_CONTENT);
+  await deviceWidgets.publishContent(UNLOCKED_CONTENT);
 
   const dates = widgetKit.timeline.map((entry) => entry.date);
   expect(dates).toEqual(dates.toSorted((first, second) => first - second));

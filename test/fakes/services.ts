@@ -34,7 +34,7 @@ function createFakeStore() {
 class FakeWidgets {
   content = undefined;
 
-  async publish(content) {
+  async publishContent(content) {
     this.content = content;
   }
 }

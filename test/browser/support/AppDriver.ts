@@ -24,7 +24,7 @@ export class AppDriver {
    * Without `day` the app is a fresh install. With it, the app holds the sample reset at that day,
    * with the collections in `records` replaced. `rawEntries` are written to storage last.
    */
-  async launch({ day, isUnlocked, records, rawEntries, devSettings = {}, now } = {}) {
+  async launchApp({ day, isUnlocked, records, rawEntries, devSettings = {}, now } = {}) {
     const today = getDateOfDay(day ?? 1);
     const dataset = day && {
       ...createSampleDataset({ dayNumber: day, today, isUnlocked }),
@@ -67,19 +67,19 @@ export class AppDriver {
     return this.page.getByRole('alert');
   }
 
-  async tap(...names) {
+  async pressButtons(...names) {
     for (const name of names) await this.getControl('button', name).click();
   }
 
-  async choose(...names) {
+  async selectRadios(...names) {
     for (const name of names) await this.getControl('radio', name).click();
   }
 
-  async check(...names) {
+  async toggleCheckboxes(...names) {
     for (const name of names) await this.getControl('checkbox', name).click();
   }
 
-  async fill(label, text) {
+  async fillField(label, text) {
     await this.getControl('textbox', label).fill(text);
   }
 
@@ -92,44 +92,44 @@ export class AppDriver {
   }
 
   async skipIntro() {
-    await this.tap('Continue', 'Continue', 'Continue');
+    await this.pressButtons('Continue', 'Continue', 'Continue');
   }
 
   async completeOnboarding(...valueNames) {
     await this.skipIntro();
-    await this.check(...valueNames);
-    await this.tap('Continue', 'Continue');
+    await this.toggleCheckboxes(...valueNames);
+    await this.pressButtons('Continue', 'Continue');
   }
 
   async writeEntry(text) {
-    await this.tap('Write');
-    await this.fill('Your entry', text);
-    await this.choose('Mood 4 of 5, good');
-    await this.tap('Save');
+    await this.pressButtons('Write');
+    await this.fillField('Your entry', text);
+    await this.selectRadios('Mood 4 of 5, good');
+    await this.pressButtons('Save');
   }
 
   async logSolitude(minutes) {
-    await this.tap('Timer');
+    await this.pressButtons('Timer');
     await this.saveMinutes(minutes);
   }
 
   async logActivity(name, minutes) {
-    await this.tap('Log activity');
-    await this.choose(name);
+    await this.pressButtons('Log activity');
+    await this.selectRadios(name);
     await this.saveMinutes(minutes);
   }
 
   async saveMinutes(minutes) {
-    await this.fill('Minutes', minutes);
-    await this.tap('Save');
+    await this.fillField('Minutes', minutes);
+    await this.pressButtons('Save');
   }
 
   async answerReview(promisedChange) {
-    await this.fill('What helped this week?', 'A book by the bed.');
-    await this.fill('What crept into the gap?', 'The weather app.');
-    await this.fill('What one thing will you change?', promisedChange);
-    await this.choose('Match 3 of 5, partly');
-    await this.tap('Save');
+    await this.fillField('What helped this week?', 'A book by the bed.');
+    await this.fillField('What crept into the gap?', 'The weather app.');
+    await this.fillField('What one thing will you change?', promisedChange);
+    await this.selectRadios('Match 3 of 5, partly');
+    await this.pressButtons('Save');
   }
 
   /** Moves the clock while the app stays open. */
@@ -140,13 +140,13 @@ export class AppDriver {
 
   async readExport() {
     const download = this.page.waitForEvent('download');
-    await this.tap(/^Export/);
+    await this.pressButtons(/^Export/);
     return JSON.parse(await readFile(await (await download).path(), 'utf8'));
   }
 
   async importFile(text) {
     const fileChooser = this.page.waitForEvent('filechooser');
-    await this.tap('Bring in an export');
+    await this.pressButtons('Bring in an export');
     const file = { name: 'export.json', mimeType: 'application/json', buffer: Buffer.from(text) };
     await (await fileChooser).setFiles(file);
   }

@@ -1,4 +1,4 @@
-// Options for `AppDriver.launch`, and collections to pass in their `records`.
+// Options for `AppDriver.launchApp`, and collections to pass in their `records`.
 
 export const NO_HISTORY = {
   journal: [],

@@ -32,6 +32,11 @@ test.each([
   ['an empty inventory', '{removedItems}', {}],
   ['a deleted item', '{removedItem}', { items: [buildItem({ archived: true })] }],
   ['no logged time', '{neglectedValue}', {}],
+  [
+    'a tie between values',
+    '{neglectedValue}',
+    { activities: [buildActivity({ valueLink: null })], activityLogs: [buildActivityLog()] },
+  ],
 ])('with %s, a lead that uses %s is skipped', (_description, template, records) => {
   expect(fillTemplate(template, records).text).toBe(FALLBACK);
 });

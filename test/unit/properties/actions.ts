@@ -34,73 +34,74 @@ export const INITIAL_DATASET = buildDataset({
 });
 
 /**
- * `run` calls a real store action, and `listEffects` states what that must do to storage, in order.
+ * `runAction` calls a real store action, and `listEffects` states what that must do to storage, in order.
  * Both receive the generated `{ id, linkId, text, dayOffset }` and the current
- * `{ programId, programIndex, programState, today }`. Saving an id that exists is an edit.
+ * `{ programId, programIndex, programState, isProgramLinked, today }`.
+ * Saving an id that exists is an edit.
  */
 export const ACTIONS = {
   saveEntry: {
-    run: ({ id, text }) => journal.saveJournalEntry(records.buildJournalDraft({ id, text })),
+    runAction: ({ id, text }) => journal.saveJournalEntry(records.buildJournalDraft({ id, text })),
     listEffects: ({ id, text }) => [setKey(`journal/${id}`, text), deleteKeys(`drafts/${id}`)],
   },
   saveDraft: {
-    run: ({ id, text }) => journal.saveJournalDraft(records.buildJournalDraft({ id, text })),
+    runAction: ({ id, text }) => journal.saveJournalDraft(records.buildJournalDraft({ id, text })),
     listEffects: ({ id, text }) => [setKey(`drafts/${id}`, text)],
   },
   deleteEntry: {
-    run: ({ id }) => journal.deleteJournalEntry(id),
+    runAction: ({ id }) => journal.deleteJournalEntry(id),
     listEffects: ({ id }) => [deleteKeys(`drafts/${id}`), deleteKeys(`journal/${id}`)],
   },
   saveSession: {
-    run: ({ id, text }) =>
+    runAction: ({ id, text }) =>
       solitude.saveSolitudeSession(
         records.buildSession({ id, date: PAST_DATE, minutes: '20', note: text }),
       ),
     listEffects: ({ id, text }) => [setKey(`solitude/${id}`, text)],
   },
   deleteSession: {
-    run: ({ id }) => solitude.deleteSolitudeSession(id),
+    runAction: ({ id }) => solitude.deleteSolitudeSession(id),
     listEffects: ({ id }) => [deleteKeys(`solitude/${id}`)],
   },
   saveActivity: {
-    run: ({ id, linkId, text }) =>
+    runAction: ({ id, linkId, text }) =>
       activities.saveActivity(
         records.buildActivity({ id, name: `${text} ${id}`, valueLink: linkId }),
       ),
     listEffects: ({ id }) => [setKey(`activities/${id}`, true)],
   },
   deleteActivity: {
-    run: ({ id }) => activities.deleteActivity(id),
+    runAction: ({ id }) => activities.deleteActivity(id),
     listEffects: ({ id }) => [
       deleteKeysWhere((key, value) => key.startsWith('replacements/') && value === id),
       deleteKeys(`activities/${id}`),
     ],
   },
   saveActivityLog: {
-    run: ({ id, linkId: activityId, text: note }) =>
+    runAction: ({ id, linkId: activityId, text: note }) =>
       activities.saveActivityLog({ id, activityId, date: PAST_DATE, minutes: '30', note }),
     listEffects: ({ id, text }) => [setKey(`activityLogs/${id}`, text)],
   },
   deleteActivityLog: {
-    run: ({ id }) => activities.deleteActivityLog(id),
+    runAction: ({ id }) => activities.deleteActivityLog(id),
     listEffects: ({ id }) => [deleteKeys(`activityLogs/${id}`)],
   },
   saveItem: {
-    run: ({ id, linkId: purpose, text: rule }) =>
+    runAction: ({ id, linkId: purpose, text: rule }) =>
       inventory.saveItem({ id, name: id, kind: 'app', decision: 'restrict', purpose, rule }),
     listEffects: ({ id, text }) => [setKey(`items/${id}`, true), setKey(`rules/${id}`, text)],
   },
   deleteItem: {
-    run: ({ id }) => inventory.deleteItem(id),
+    runAction: ({ id }) => inventory.deleteItem(id),
     listEffects: ({ id }) => [deleteKeys(`items/${id}`, `rules/${id}`, `replacements/${id}`)],
   },
   saveReplacement: {
-    run: ({ id, linkId, text }) =>
+    runAction: ({ id, linkId, text }) =>
       inventory.saveReplacement(id, { moment: text, activityId: linkId, valueLink: null }),
     listEffects: ({ id, linkId }) => [setKey(`replacements/${id}`, linkId)],
   },
   reintroduceItem: {
-    run: ({ programId, id: itemId, linkId: purpose, text: rule }) =>
+    runAction: ({ programId, id: itemId, linkId: purpose, text: rule }) =>
       saveReintroduction({ programId, itemId, missed: 'yes', decision: 'restrict', purpose, rule }),
     listEffects: ({ programId, id, text }) => [
       setKey(`secondRules/${programId}:${id}`, text),
@@ -108,62 +109,65 @@ export const ACTIONS = {
     ],
   },
   saveSlip: {
-    run: ({ id, linkId, text }) =>
+    runAction: ({ id, linkId, text }) =>
       slips.saveSlip(records.buildSlip({ id, itemId: linkId, date: PAST_DATE, note: text })),
     listEffects: ({ id, text }) => [setKey(`slips/${id}`, text)],
   },
   deleteSlip: {
-    run: ({ id }) => slips.deleteSlip(id),
+    runAction: ({ id }) => slips.deleteSlip(id),
     listEffects: ({ id }) => [deleteKeys(`slips/${id}`)],
   },
   /** Adds or renames one value, and makes every other a past value. */
   saveValue: {
-    run: ({ id, text }) => saveValues({ values: [{ id, name: text, meaning: '' }], intention: '' }),
+    runAction: ({ id, text }) =>
+      saveValues({ values: [{ id, name: text, meaning: '' }], intention: '' }),
     listEffects: ({ id, text }) => [setKey(`values/${id}`, text), setKey('currentValues', id)],
   },
   markTaskDone: {
-    run: ({ programId, dayOffset }) => setTaskDone(programId, TASKS[dayOffset], true),
+    runAction: ({ programId, dayOffset }) => setTaskDone(programId, TASKS[dayOffset], true),
     listEffects: ({ programId, dayOffset }) => [
       setKey(`doneDays/${programId}:${dayOffset + 1}`, true),
     ],
   },
   saveReview: {
-    run: ({ programId, text }) =>
+    runAction: ({ programId, text }) =>
       saveReview(
         records.buildReviewDraft({ id: `${programId}:1`, programId, answers: [text, text, text] }),
       ),
     listEffects: ({ programId, text }) => [setKey(`reviews/${programId}:1`, text)],
   },
   beginProgram: {
-    run: ({ today, dayOffset }) => program.beginProgram(addDays(today, dayOffset)),
+    runAction: ({ today, dayOffset }) => program.beginProgram(addDays(today, dayOffset)),
     listEffects({ programIndex, programState, today, dayOffset }) {
       const index = programState === 'not_started' ? programIndex : programIndex + 1;
       return [setKey(`startDates/${index}`, addDays(today, dayOffset))];
     },
   },
   pauseProgram: {
-    run: program.pauseProgram,
+    runAction: program.pauseProgram,
     listEffects: ({ programIndex, programState }) =>
       programState === 'active' ? [setKey(`programStates/${programIndex}`, 'paused')] : [],
   },
   resumeProgram: {
-    run: program.resumeProgram,
+    runAction: program.resumeProgram,
     listEffects: ({ programIndex, programState }) =>
       programState === 'abandoned' ? [] : [deleteKeys(`programStates/${programIndex}`)],
   },
   resetProgram: {
-    run: program.resetProgram,
-    listEffects: ({ programIndex, programState }) =>
-      programState && programState !== 'completed'
-        ? [setKey(`programStates/${programIndex}`, 'abandoned')]
-        : [],
+    runAction: program.resetProgram,
+    listEffects({ programIndex, programState, isProgramLinked }) {
+      if (!programState || programState === 'completed') return [];
+      if (programState === 'not_started' && !isProgramLinked)
+        return [deleteKeys(`startDates/${programIndex}`)];
+      return [setKey(`programStates/${programIndex}`, 'abandoned')];
+    },
   },
   importFile: {
-    run: () => importText(buildExportText(INITIAL_DATASET)),
+    runAction: () => importText(buildExportText(INITIAL_DATASET)),
     listEffects: () => [() => ({}), () => projectState(INITIAL_DATASET)],
   },
   deleteAll: {
-    run: deleteAllData,
+    runAction: deleteAllData,
     listEffects: () => [() => ({})],
   },
 };

@@ -4,7 +4,13 @@ import { getRecords } from '@/stores/records';
 import { StorageError } from '@/test/fakes/storage';
 
 import { ACTIONS, INITIAL_DATASET } from './actions';
-import { countOpenPrograms, listDanglingLinks, projectState, StorageModel } from './model';
+import {
+  countOpenPrograms,
+  hasLinkTo,
+  listDanglingLinks,
+  projectState,
+  StorageModel,
+} from './model';
 import { scenarioArbitrary } from './scenarios';
 import { testProperty } from './testProperty';
 import {
@@ -25,6 +31,7 @@ function readProgramContext() {
   return {
     programIndex: getRecords('programs').length - 1,
     programState: program && getProgramState(program, getToday()),
+    isProgramLinked: hasLinkTo(getDataset(), program?.id),
   };
 }
 
@@ -37,7 +44,7 @@ async function runCalls(calls, model) {
     const action = ACTIONS[actionName];
     const input = { ...parameters, ...callContext };
     try {
-      await action.run(input);
+      await action.runAction(input);
       model.applyAllEffects(action.listEffects({ ...input, ...programContext }));
     } catch (error) {
       if (error instanceof StorageError) {

@@ -89,6 +89,10 @@ function listLinks(node, fieldName) {
   return fieldName in LINK_TARGETS ? [{ fieldName, id: node }] : [];
 }
 
+export function hasLinkTo(dataset, recordId) {
+  return listLinks(Object.values(dataset)).some(({ id }) => id === recordId);
+}
+
 export function listDanglingLinks(dataset) {
   return listLinks(Object.values(dataset)).filter(
     ({ fieldName, id }) => !dataset[LINK_TARGETS[fieldName]].some((record) => record.id === id),

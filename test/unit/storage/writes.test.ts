@@ -112,7 +112,7 @@ describe('nothing is written', () => {
   test('for a record that the loader would reject', async () => {
     const { storage } = await launchApp();
 
-    const save = runMutation((database) => database.put('journal', buildEntry({ mood: 6 })));
+    const save = runMutation((database) => database.putRecords('journal', buildEntry({ mood: 6 })));
 
     await expect(save).rejects.toThrow('Choose a mood.');
     expect(storage.writes).toEqual([]);

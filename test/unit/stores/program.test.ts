@@ -143,7 +143,15 @@ describe('resumeProgram', () => {
 });
 
 describe('resetProgram', () => {
-  test.each([SCHEDULED_PROGRAM, buildProgram(), PAUSED_PROGRAM])(
+  test('removes a program that has not started', async () => {
+    await launchApp({ programs: [SCHEDULED_PROGRAM] });
+
+    await resetProgram();
+
+    expect(getLatestProgram()).toBeUndefined();
+  });
+
+  test.each([buildProgram(), PAUSED_PROGRAM])(
     'abandons a program that is $state',
     async (program) => {
       await launchApp({ programs: [program] });

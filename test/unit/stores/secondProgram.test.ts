@@ -2,7 +2,7 @@ import { findLatestPolicy } from '@/domain/reintroduction';
 import { beginProgram } from '@/stores/program';
 import { getRecords } from '@/stores/records';
 
-import { launchApp } from '../support/app';
+import { launchApp, relaunchApp } from '../support/app';
 import { buildCompleteDataset } from '../support/datasets';
 import { buildItem, buildItemDecision, buildPolicy } from '../support/records';
 import { catchFieldErrors } from '../support/validation';
@@ -37,6 +37,22 @@ describe('a second program', () => {
       { decision: 'undecided', doneSteps: [], rule: 'After dinner', valueLink: 'family' },
     ]);
   });
+
+  test.each([
+    { dayCount: 1, expectedDecision: 'restrict' },
+    { dayCount: 2, expectedDecision: 'undecided' },
+  ])(
+    'that is 2 days away leaves an item as $expectedDecision after $dayCount',
+    async ({ dayCount, expectedDecision }) => {
+      const { clock } = await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)] });
+      await beginProgram('2027-04-07');
+
+      clock.advanceMinutes(dayCount * 24 * 60);
+      await relaunchApp();
+
+      expect(getRecords('items')).toMatchObject([{ decision: expectedDecision }]);
+    },
+  );
 
   test('stores the sort of the first program as its decisions', async () => {
     await launchApp({ now: AFTER_COMPLETION, items: [buildItem(RESTRICTION)] });
