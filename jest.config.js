@@ -21,6 +21,8 @@ function definePlatformProject(platform, otherPlatform) {
 }
 
 module.exports = {
+  // With an empty cache, the first render of a test file also compiles React Native components.
+  testTimeout: 60_000,
   projects: [
     defineNodeProject('unit'),
     defineNodeProject('build'),

@@ -49,7 +49,7 @@ export async function launchApp(options) {
 }
 
 /** Drops every pending write and all in-memory state. */
-export async function killApp() {
+async function killApp() {
   stopStores?.();
   services.storage.crash();
   await jest.runAllTimersAsync();
