@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { DecisionCounts } from '@/app/inventory/DecisionCounts';
 import { ValueTimeCard } from '@/app/values/ValueTimeCard';
@@ -27,6 +27,18 @@ const RANGE_OPTIONS = createOptions<RangePreset>({
   all: 'All time',
 });
 
+/** Memoized, because the streak reads the whole history and does not depend on the range. */
+function useStreakDayCount(): number {
+  const journal = useRecords('journal');
+  const solitude = useRecords('solitude');
+  const dayProgress = useRecords('dayProgress');
+  const today = useToday();
+  return useMemo(
+    () => countStreakDays({ journal, solitude, dayProgress }, today),
+    [journal, solitude, dayProgress, today],
+  );
+}
+
 export function InsightsDashboard(): ReactElement {
   const [preset, setPreset] = useState<RangePreset>('week');
   const today = useToday();
@@ -37,6 +49,7 @@ export function InsightsDashboard(): ReactElement {
     dayProgress: useRecords('dayProgress'),
     items: useRecords('items'),
   };
+  const streakDayCount = useStreakDayCount();
   const range = getPresetRange(preset, records, today);
   const totals = usePeriodTotals(range);
   const categoryBars = listCategoryTotals(totals.activityTotals).map(({ category, minutes }) =>
@@ -63,7 +76,7 @@ export function InsightsDashboard(): ReactElement {
       />
       <StatGrid
         stats={[
-          { label: 'streak', figure: formatCount(countStreakDays(records, today), 'day') },
+          { label: 'streak', figure: formatCount(streakDayCount, 'day') },
           { label: 'solitude', figure: formatDuration(totals.solitudeMinutes) },
           { label: 'offline', figure: formatDuration(totals.activityMinutes) },
         ]}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { useStackNavigation } from '@/app/navigation/routes';
 import { useTimerClock } from '@/app/solitude/useTimerClock';
@@ -12,7 +12,10 @@ import { useRecords } from '@/stores/records';
 
 export function SolitudeCard(): ReactElement {
   const { navigate } = useStackNavigation();
-  const minutes = sumMinutesOnDate(useRecords('solitude'), useToday());
+  const sessions = useRecords('solitude');
+  const today = useToday();
+  // A running timer re-renders this card every second.
+  const minutes = useMemo(() => sumMinutesOnDate(sessions, today), [sessions, today]);
   const [timer] = useRecords('timer');
   const now = useTimerClock(timer);
   const timerStatus = timer && (hasTimerStopped(timer, now) ? 'timer to confirm' : 'timer on');
