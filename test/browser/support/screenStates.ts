@@ -64,6 +64,7 @@ export const SCREEN_STATES = [
     records: { itemDecisions: [] },
   }),
 
+  defineState('today-paused-unpaid', { day: 8, isUnlocked: false }, pressButtons('Pause program')),
   defineState('program', { day: 12 }, openTab('Program')),
   defineState('program-complete', { day: 31 }, openTab('Program')),
   defineState('program-locked-day', NO_PROGRAM, openTab('Program'), pressButtons('Day 2, locked')),
@@ -183,6 +184,30 @@ export const SCREEN_STATES = [
   defineState('review', { day: 14 }, pressButtons('Review')),
   defineState('review-saved', { day: 15 }, openTab('Program'), pressButtons(/^Week 2 review/)),
 
+  defineState(
+    'review-unsaved-changes',
+    { day: 15 },
+    openTab('Program'),
+    pressButtons(/^Week 2 review/, 'Edit answers'),
+    fillField('What helped this week?', 'Early nights'),
+    pressButtons('Back', /^Week 2 review/),
+  ),
+  defineState(
+    'reintroduce-skip-rule',
+    { day: 28 },
+    pressButtons('Open day 28', 'Reintroduce'),
+    selectRadios('Bring back'),
+    pressButtons('No alerts', 'Later'),
+  ),
+  defineState(
+    'journal-old-draft',
+    { day: 12 },
+    pressButtons('Write'),
+    fillField('Your entry', 'Half a thought'),
+    pressButtons('Back'),
+    advanceClock('48:00:00'),
+    pressButtons('Write'),
+  ),
   defineState('journal', { day: 12 }, openTab('Journal')),
   defineState('journal-empty', EMPTY_APP, openTab('Journal')),
   defineState(
