@@ -19,7 +19,7 @@ export function readWidgetContent(): WidgetContent {
   }
 }
 
-/** Not an AsyncStorage key, because storage/ owns all of those. */
+/** A file, because AsyncStorage has no synchronous calls. */
 function getContentFile(): File {
   return new File(Paths.document, 'widget-content.json');
 }
