@@ -1,8 +1,12 @@
-import { createClockReading, type LocalDate, type LocalTime, MS_PER_MINUTE } from '@/domain/dates';
+import {
+  createClockReading,
+  type LocalDate,
+  type LocalTime,
+  MS_PER_DAY,
+  MS_PER_MINUTE,
+} from '@/domain/dates';
 
 import { deviceClock } from './clock';
-
-const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 
 /** The date at `epochMs` in the device's current time zone. */
 export function getLocalDate(epochMs: number): LocalDate {

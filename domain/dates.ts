@@ -26,6 +26,7 @@ export interface ClockReading {
 }
 
 export const MS_PER_MINUTE = 60_000;
+export const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
 export const DAYS_PER_WEEK = 7;
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DATE_PATTERN = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;

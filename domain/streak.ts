@@ -1,7 +1,5 @@
 import type { Dataset } from './dataset';
-import type { LocalDate } from './dates';
-
-const MS_PER_DAY = 86_400_000;
+import { type LocalDate, MS_PER_DAY } from './dates';
 
 /** `Date.parse` reads a bare date as UTC. dayjs is too slow to run for ten years of records. */
 function getEpochDay(date: LocalDate): number {

@@ -3,7 +3,7 @@ import type { Dataset } from './dataset';
 import { type DateRange, filterByRange } from './dates';
 import { CATEGORIES, type Category, type OfflineActivity } from './records/activities';
 import type { Value } from './records/profile';
-import { listCurrentValues } from './values';
+import { listCurrentValues, listPastValues } from './values';
 
 interface Timed {
   minutes: number;
@@ -66,11 +66,9 @@ export function listValueTotals(
     value,
     minutes: sumMinutes(totalsByLink.get(value?.id ?? null) ?? []),
   });
-  const currentValues = listCurrentValues(records);
-  const pastValues = records.values.filter((value) => !currentValues.includes(value));
   return [
-    ...currentValues.map(getTotal),
-    ...[...pastValues, undefined].map(getTotal).filter((total) => total.minutes > 0),
+    ...listCurrentValues(records).map(getTotal),
+    ...[...listPastValues(records), undefined].map(getTotal).filter((total) => total.minutes > 0),
   ];
 }
 

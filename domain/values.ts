@@ -39,6 +39,11 @@ export function listCurrentValues({
   return (profile[0]?.values ?? []).flatMap((id) => findById(values, id) ?? []);
 }
 
+export function listPastValues(records: Pick<Dataset, 'profile' | 'values'>): Value[] {
+  const currentValues = listCurrentValues(records);
+  return records.values.filter((value) => !currentValues.includes(value));
+}
+
 /** The name of the value that `valueId` links, marked if it is a past value. */
 export function getValueLabel(
   { profile, values }: Pick<Dataset, 'profile' | 'values'>,

@@ -11,6 +11,7 @@ import {
   OfflineActivitySchema,
 } from '@/domain/records/activities';
 import { parseInput } from '@/domain/validation';
+import type { Database } from '@/storage/Database';
 
 import { runMutation } from './database';
 import { useRecords } from './records';
@@ -62,6 +63,16 @@ export function addActivityByName(name: string): Promise<OfflineActivity> {
   });
 }
 
+/** For use inside a mutation. */
+export function writeValueLink(
+  database: Database,
+  activityId: string,
+  valueLink: string | null,
+): Promise<void> {
+  const activity = getById(database.dataset.activities, activityId);
+  return database.putRecords('activities', { ...activity, valueLink });
+}
+
 export function deleteActivity(id: string): Promise<void> {
   return runMutation(async (database, now) => {
     const { activities, activityLogs, items } = database.dataset;
@@ -82,10 +93,7 @@ export function saveActivityLog(input: ActivityLogInput): Promise<void> {
   return runMutation(async (database, now) => {
     const log = parseInput(ActivityLogSchema, { ...input, minutes: parseMinutes(input.minutes) });
     validateRecordDate(log, database.dataset.activityLogs, now.date);
-    if (input.valueLink) {
-      const activity = getById(database.dataset.activities, log.activityId);
-      await database.putRecords('activities', { ...activity, valueLink: input.valueLink });
-    }
+    if (input.valueLink) await writeValueLink(database, log.activityId, input.valueLink);
     await database.putRecords('activityLogs', log);
   });
 }

@@ -12,6 +12,7 @@ import {
 } from '@/domain/records/inventory';
 import { parseInput } from '@/domain/validation';
 
+import { writeValueLink } from './activities';
 import { runMutation } from './database';
 import { useRecords } from './records';
 import { createId } from './services';
@@ -70,8 +71,7 @@ export function saveReplacement(itemId: string, input: ReplacementInput): Promis
   return runMutation(async (database, now) => {
     const replacement = parseInput(ReplacementSchema, input);
     const item = getById(database.dataset.items, itemId);
-    const activity = getById(database.dataset.activities, replacement.activityId);
-    await database.putRecords('activities', { ...activity, valueLink: input.valueLink });
+    await writeValueLink(database, replacement.activityId, input.valueLink);
     await database.putRecords('items', { ...item, replacement, updatedAt: now.timestamp });
   });
 }

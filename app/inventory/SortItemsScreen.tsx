@@ -6,7 +6,7 @@ import { Illustration } from '@/components/art/Illustration';
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { filterByDecision } from '@/domain/inventory';
+import { filterByDecision, isSortFinished } from '@/domain/inventory';
 import { formatCount } from '@/domain/text';
 import { useItems } from '@/stores/inventory';
 
@@ -18,7 +18,7 @@ export function SortItemsScreen({ navigation }: ScreenProps<'SortItems'>): React
   const items = useItems();
   const unsortedItems = filterByDecision(items, 'undecided');
   const { step, restartQueue } = useItemQueue(unsortedItems);
-  const isSorted = unsortedItems.length === 0;
+  const isSorted = isSortFinished(items);
 
   if (step) return <SortItemStep key={step.item.id} {...step} />;
 

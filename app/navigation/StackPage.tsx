@@ -6,13 +6,15 @@ import { Page } from '@/components/ui/Page';
 
 import { useStackNavigation } from './routes';
 
-/** A bottom bar whose Back closes the screen, unless `onBack` says otherwise. */
-export function StackBottomBar({ onBack, ...barProps }: BottomBarProps): ReactElement {
+type StackBottomBarProps = Omit<BottomBarProps, 'onBack'>;
+
+/** A bottom bar whose Back closes the screen. */
+export function StackBottomBar(barProps: StackBottomBarProps): ReactElement {
   const navigation = useStackNavigation();
-  return <BottomBar onBack={onBack ?? navigation.goBack} {...barProps} />;
+  return <BottomBar onBack={navigation.goBack} {...barProps} />;
 }
 
-interface StackPageProps extends BottomBarProps {
+interface StackPageProps extends StackBottomBarProps {
   metadata: string;
   title: string;
   children: ReactNode;

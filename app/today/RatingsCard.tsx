@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { MAX_RATING } from '@/domain/fields';
 import { areAllRated, getRatingsByValue } from '@/domain/ratings';
 import { PROGRAM_DAY_COUNT } from '@/domain/records/program';
-import { getValueLabel } from '@/domain/values';
+import { getValueLabel, listPastValues } from '@/domain/values';
 import { useCurrentValues, useValueRecords } from '@/stores/profile';
 import { useRecords } from '@/stores/records';
 
@@ -24,8 +24,8 @@ export function RatingsCard({ programId }: { programId: string }): ReactElement 
   const valueRatings = useRecords('valueRatings');
   const firstRatings = getRatingsByValue(valueRatings, programId, 1);
   const lastRatings = getRatingsByValue(valueRatings, programId, PROGRAM_DAY_COUNT);
-  const ratedPastValues = valueRecords.values.filter(
-    (value) => !values.includes(value) && (firstRatings[value.id] ?? lastRatings[value.id]),
+  const ratedPastValues = listPastValues(valueRecords).filter(
+    ({ id }) => firstRatings[id] ?? lastRatings[id],
   );
   const bars = [...values, ...ratedPastValues].map(({ id, name }) => ({
     label: getValueLabel(valueRecords, id) ?? name,
